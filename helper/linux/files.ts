@@ -1,0 +1,56 @@
+import { existsSync, openSync, readdirSync, readFileSync, readlinkSync, readSync } from 'node:fs';
+
+/** /proc and /sys, by absolute path. Whatever cannot be read is undefined or empty. */
+export interface Files {
+  text(path: string): string | undefined;
+  number(path: string): number | undefined;
+  list(path: string): string[];
+  exists(path: string): boolean;
+  /** Whether a link in /sys leads to a device that the kernel made up. */
+  isVirtual(path: string): boolean;
+}
+
+const WHOLE_NUMBER = /^-?\d{1,20}$/;
+
+function orUndefined<T>(read: () => T): T | undefined {
+  try {
+    return read();
+  } catch {
+    return undefined;
+  }
+}
+
+/** The kernel writes a /proc file anew on each read from its start, so it is opened only once. */
+function createProcReader(): (path: string) => string {
+  const descriptors = new Map<string, number>();
+  let buffer = Buffer.allocUnsafeSlow(16 * 1024);
+  return (path) => {
+    let descriptor = descriptors.get(path);
+    if (descriptor === undefined) descriptors.set(path, (descriptor = openSync(path, 'r')));
+    let length = 0;
+    for (;;) {
+      const count = readSync(descriptor, buffer, length, buffer.length - length, length);
+      if (count === 0) return buffer.toString('latin1', 0, length);
+      length += count;
+      if (length === buffer.length) buffer = Buffer.concat([buffer], length * 2);
+    }
+  };
+}
+
+/** With a `root`, files are opened on each read: they may be replaced while the helper runs. */
+export function createFiles(root = ''): Files {
+  const readProc = createProcReader();
+  const read = (path: string) =>
+    !root && path.startsWith('/proc/') ? readProc(path) : readFileSync(root + path, 'utf8');
+  const text = (path: string) => orUndefined(() => read(path).trim());
+  return {
+    text,
+    number(path) {
+      const digits = text(path) ?? '';
+      return WHOLE_NUMBER.test(digits) ? Number(digits) : undefined;
+    },
+    list: (path) => orUndefined(() => readdirSync(root + path).sort()) ?? [],
+    exists: (path) => existsSync(root + path),
+    isVirtual: (path) => orUndefined(() => readlinkSync(root + path).includes('devices/virtual/')) ?? false,
+  };
+}

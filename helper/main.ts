@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+
+import { HELPER_VERSION } from '@/metrics/protocol';
+
+import { createLinuxReaders } from './linux/readers';
+import { parseOptions, USAGE } from './options';
+import { listen } from './server/listen';
+import { createHelperServer } from './server/server';
+
+async function main() {
+  const { port, root, opensBrowser, wantsHelp, wantsVersion } = parseOptions(process.argv.slice(2));
+  if (wantsHelp) return console.log(USAGE);
+  if (wantsVersion) return console.log(HELPER_VERSION);
+
+  const readers = createLinuxReaders(root);
+  const { url, runningVersion } = await listen(createHelperServer(readers, join(__dirname, 'web')), port);
+  console.log(
+    runningVersion
+      ? `System Activity Monitor ${runningVersion} is already running at ${url}`
+      : `System Activity Monitor is running at ${url}\nPress Ctrl+C to stop.`,
+  );
+  if (opensBrowser) await (await import('./open-browser')).openBrowser(url);
+}
+
+main().catch((error: Error) => {
+  console.error(`activity-monitor: ${error.message}\nSee activity-monitor --help.`);
+  process.exitCode = 1;
+});

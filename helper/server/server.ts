@@ -1,0 +1,60 @@
+import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
+
+import { HELPER_PATH } from '@/metrics/protocol';
+
+import { checkCaller, MAX_REQUEST_BYTES, parseRequest, Refusal } from './guards';
+import { createWebHandler } from './web';
+import { readParts, type Readers } from '../readers';
+
+/** Longer than the slowest refresh rate, so that one connection serves a whole visit. */
+const KEEP_ALIVE_MS = 65_000;
+
+function sendJson(response: ServerResponse, status: number, value: unknown) {
+  const body = JSON.stringify(value);
+  response.writeHead(status, {
+    'Content-Type': 'application/json',
+    'Content-Length': Buffer.byteLength(body),
+    'Cache-Control': 'no-store',
+  });
+  response.end(body);
+}
+
+function orRefuse(response: ServerResponse, serve: () => void) {
+  try {
+    serve();
+  } catch (error) {
+    const refusal = error instanceof Refusal ? error : new Refusal(500, 'The helper failed.');
+    if (refusal !== error) console.error(error);
+    if (response.headersSent) response.destroy();
+    else sendJson(response, refusal.status, { error: refusal.message });
+  }
+}
+
+function exchange(readers: Readers, request: IncomingMessage, response: ServerResponse) {
+  if (request.method !== 'POST') throw new Refusal(405, 'Use POST.');
+  if (!/^application\/json\s*(;|$)/i.test(request.headers['content-type'] ?? '')) {
+    throw new Refusal(415, 'Send application/json.');
+  }
+  let body = '';
+  const onEnd = () =>
+    orRefuse(response, () => sendJson(response, 200, readParts(readers, parseRequest(body))));
+  // Latin-1 makes the length a count of bytes, and every word of the protocol is ASCII.
+  const onData = (chunk: Buffer) => {
+    body += chunk.toString('latin1');
+    if (body.length <= MAX_REQUEST_BYTES) return;
+    request.off('data', onData).off('end', onEnd);
+    sendJson(response, 413, { error: 'The body is over 16 KB.' });
+  };
+  request.on('data', onData).on('end', onEnd);
+}
+
+export function createHelperServer(readers: Readers, webFolder: string): Server {
+  const serveWeb = createWebHandler(webFolder);
+  return createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) =>
+    orRefuse(response, () => {
+      checkCaller(request);
+      if (request.url === HELPER_PATH) exchange(readers, request, response);
+      else serveWeb(request, response);
+    }),
+  );
+}
