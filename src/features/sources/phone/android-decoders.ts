@@ -68,9 +68,7 @@ function toGpu({ percent, busyAndTotal }: AndroidReply<'gpu'>): SensorSample {
 }
 
 function toMemory(raw: AndroidReply<'memory'>): MemorySizes | undefined {
-  return 'meminfo' in raw
-    ? undefined
-    : { total: raw.totalBytes, available: raw.availableBytes };
+  return 'meminfo' in raw ? undefined : { total: raw.totalBytes, available: raw.availableBytes };
 }
 
 const physicalType = (transports: number[]) => PHYSICAL.find((type) => transports.includes(TRANSPORT[type]));
