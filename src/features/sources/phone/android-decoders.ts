@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { METRICS } from '@/metrics/catalogue';
+import { parseMeminfo } from '@/metrics/meminfo';
 import type {
   CpuCounters,
   Link,
@@ -68,7 +69,9 @@ function toGpu({ percent, busyAndTotal }: AndroidReply<'gpu'>): SensorSample {
 }
 
 function toMemory(raw: AndroidReply<'memory'>): MemorySizes | undefined {
-  return 'meminfo' in raw ? undefined : { total: raw.totalBytes, available: raw.availableBytes };
+  return 'meminfo' in raw
+    ? parseMeminfo(raw.meminfo)
+    : { total: raw.totalBytes, available: raw.availableBytes };
 }
 
 const physicalType = (transports: number[]) => PHYSICAL.find((type) => transports.includes(TRANSPORT[type]));
