@@ -17,8 +17,8 @@ export function temporaryFolder() {
 
 /** Runs one of Expo's commands as a developer would, offline and outside Jest's environment. */
 export async function runTool(tool, args, cwd) {
-  const { NODE_ENV, JEST_WORKER_ID, ...inherited } = process.env;
-  const env = { ...inherited, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const notJest = { NODE_ENV: undefined, JEST_WORKER_ID: undefined };
+  const env = { ...process.env, ...notJest, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   const bin = join(ROOT, 'node_modules/.bin', tool);
   return (await promisify(execFile)(bin, args, { cwd, env, maxBuffer: 2 ** 26 })).stdout;
 }
