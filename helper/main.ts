@@ -12,7 +12,10 @@ async function main() {
   if (wantsHelp) return console.log(USAGE);
   if (wantsVersion) return console.log(HELPER_VERSION);
 
-  const readers = createLinuxReaders(root);
+  const readers =
+    root || process.platform === 'linux'
+      ? createLinuxReaders(root)
+      : await (await import('./desktop/desktop')).createDesktopReaders();
   const { url, runningVersion } = await listen(createHelperServer(readers, join(__dirname, 'web')), port);
   console.log(
     runningVersion

@@ -12,7 +12,7 @@ function isPhysical(files: Files, name: string): boolean {
   // A hidden disk is one path to an NVMe disk that is listed as well.
   if (files.exists(`${folder}/device`)) return files.number(`${folder}/hidden`) !== 1;
   // Only where /sys is missing or partial does the name decide.
-  return WHOLE_DISK_NAME.test(name) && !files.isVirtual(folder);
+  return WHOLE_DISK_NAME.test(name) && !files.target(folder).includes('devices/virtual/');
 }
 
 export function createDiskReader(files: Files): (diskstats: string) => DiskCounters | undefined {

@@ -6,8 +6,8 @@ export interface Files {
   number(path: string): number | undefined;
   list(path: string): string[];
   exists(path: string): boolean;
-  /** Whether a link in /sys leads to a device that the kernel made up. */
-  isVirtual(path: string): boolean;
+  /** Where a symbolic link leads. */
+  target(path: string): string;
 }
 
 const WHOLE_NUMBER = /^-?\d{1,20}$/;
@@ -51,6 +51,6 @@ export function createFiles(root = ''): Files {
     },
     list: (path) => orUndefined(() => readdirSync(root + path).sort()) ?? [],
     exists: (path) => existsSync(root + path),
-    isVirtual: (path) => orUndefined(() => readlinkSync(root + path).includes('devices/virtual/')) ?? false,
+    target: (path) => orUndefined(() => readlinkSync(root + path)) ?? '',
   };
 }

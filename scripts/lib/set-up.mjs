@@ -12,7 +12,7 @@ export function install({ alreadyInstalled = false } = {}) {
 }
 
 /** Each is a file of its own, so that its libraries take no memory until it is imported. */
-const LAZY_MODULES = ['helper/open-browser.ts'];
+const LAZY_MODULES = ['helper/open-browser.ts', 'helper/linux/bluez.ts', 'helper/desktop/desktop.ts'];
 
 const keepLazyModulesApart = {
   name: 'lazy-modules',
@@ -41,6 +41,8 @@ export function buildHelper() {
       platform: 'node',
       target: 'node20',
       supported: { 'dynamic-import': false },
+      // Optional native add-ons that systeminformation tries to load.
+      external: ['macos-smc', 'osx-temperature-sensor'],
       plugins: [keepLazyModulesApart],
       // `open` is an ES module that asks where it is.
       define: { 'import.meta.url': 'moduleUrl' },
