@@ -43,14 +43,16 @@ export function createFiles(root = ''): Files {
   const read = (path: string) =>
     !root && path.startsWith('/proc/') ? readProc(path) : readFileSync(root + path, 'utf8');
   const text = (path: string) => orUndefined(() => read(path).trim());
+  const exists = (path: string) => existsSync(root + path);
   return {
     text,
     number(path) {
       const digits = text(path) ?? '';
       return WHOLE_NUMBER.test(digits) ? Number(digits) : undefined;
     },
-    list: (path) => orUndefined(() => readdirSync(root + path).sort()) ?? [],
-    exists: (path) => existsSync(root + path),
+    // Absent hardware is the usual case, and a thrown error costs more than a look.
+    list: (path) => (exists(path) && orUndefined(() => readdirSync(root + path).sort())) || [],
+    exists,
     target: (path) => orUndefined(() => readlinkSync(root + path)) ?? '',
   };
 }

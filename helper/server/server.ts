@@ -1,8 +1,9 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 
-import { HELPER_PATH } from '@/metrics/protocol';
+import { HELPER_PATH, SOCKET_HEADER } from '@/metrics/protocol';
 
 import { checkCaller, MAX_REQUEST_BYTES, parseRequest, Refusal } from './guards';
+import { createUpgradeHandler } from './socket';
 import { createWebHandler } from './web';
 import { readParts, type Readers } from '../readers';
 
@@ -15,6 +16,7 @@ function sendJson(response: ServerResponse, status: number, value: unknown) {
     'Content-Type': 'application/json',
     'Content-Length': Buffer.byteLength(body),
     'Cache-Control': 'no-store',
+    [SOCKET_HEADER]: '1',
   });
   response.end(body);
 }
@@ -56,5 +58,5 @@ export function createHelperServer(readers: Readers, webFolder: string): Server 
       if (request.url === HELPER_PATH) exchange(readers, request, response);
       else serveWeb(request, response);
     }),
-  );
+  ).on('upgrade', createUpgradeHandler(readers));
 }

@@ -41,8 +41,8 @@ export function buildHelper() {
       platform: 'node',
       target: 'node20',
       supported: { 'dynamic-import': false },
-      // Optional native add-ons that systeminformation tries to load.
-      external: ['macos-smc', 'osx-temperature-sensor'],
+      // Optional native add-ons that systeminformation and ws try to load.
+      external: ['macos-smc', 'osx-temperature-sensor', 'bufferutil', 'utf-8-validate'],
       plugins: [keepLazyModulesApart],
       // `open` is an ES module that asks where it is.
       define: { 'import.meta.url': 'moduleUrl' },

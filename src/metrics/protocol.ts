@@ -9,6 +9,8 @@ export const MIN_HELPER_VERSION = '1.5.0';
 export const HELPER_HOST = '127.0.0.1';
 export const DEFAULT_PORT = 47150;
 export const HELPER_PATH = '/helper';
+/** On a reply, says that the same path also takes a WebSocket. */
+export const SOCKET_HEADER = 'Helper-Socket';
 
 export const HELPER_TIMEOUT_MS = 2000;
 
