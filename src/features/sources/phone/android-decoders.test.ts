@@ -97,6 +97,19 @@ describe('network', () => {
     ]);
   });
 
+  it('leaves out what an interface carried before the app first saw it, until the next boot', async () => {
+    const firstSeen = { bootCount: phone.boots, rxBytes: 3e9, txBytes: 2e8 };
+    const counters = async (rxBytes, txBytes) => {
+      const interfaces = [{ name: 'rmnet0', transport: 0, rxBytes, txBytes, firstSeen }];
+      const [link] = (await decode('network', { interfaces })).interfaces;
+      return [link.rxBytes, link.txBytes];
+    };
+    expect(await counters(3e9, 2e8)).toEqual([0, 0]);
+    expect(await counters(3e9 + 700, 2e8 + 50)).toEqual([700, 50]);
+    phone.reboot(60);
+    expect(await counters(4e9, 90)).toEqual([4e9, 90]);
+  });
+
   it('before Android 12, gives the totals under the connection in use, as estimates under a VPN', async () => {
     const totals = async (transports) => {
       const { estimated, interfaces } = await decode('network', { transports, rxBytes: 9, txBytes: 4 });

@@ -68,29 +68,36 @@ function toGpu({ percent, busyAndTotal }: AndroidReply<'gpu'>): SensorSample {
   return { kind: 'gpu', sourceId: '0', value, unit: '%' };
 }
 
-function toMemory(raw: AndroidReply<'memory'>): MemorySizes | undefined {
-  return 'meminfo' in raw
-    ? parseMeminfo(raw.meminfo)
-    : { total: raw.totalBytes, available: raw.availableBytes };
+function toMemory(raw: AndroidReply<'memory'>): MemorySizes {
+  if (!('meminfo' in raw)) return { total: raw.totalBytes, available: raw.availableBytes };
+  const memory = parseMeminfo(raw.meminfo);
+  if (!memory) throw new Error('meminfo: nothing usable');
+  return memory;
 }
 
 const physicalType = (transports: number[]) => PHYSICAL.find((type) => transports.includes(TRANSPORT[type]));
 
-function toInterfaces(raw: Extract<AndroidReply<'network'>, { interfaces: unknown }>): Link[] {
-  return raw.interfaces.flatMap(({ name, transport, rxBytes, txBytes }) => {
+function toInterfaces(raw: Extract<AndroidReply<'network'>, { interfaces: unknown }>, boot: number): Link[] {
+  return raw.interfaces.flatMap(({ name, transport, firstSeen, ...now }) => {
     const type = physicalType([transport]);
-    if (!type || rxBytes < 0 || txBytes < 0 || rxBytes + txBytes === 0) return [];
-    return { id: name, type, counted: true, rxBytes, txBytes };
+    if (!type || now.rxBytes < 0 || now.txBytes < 0 || now.rxBytes + now.txBytes === 0) return [];
+    // A name that is new to the app counts from zero, so what it carried before then is taken off.
+    const sinceSeen = (counter: keyof typeof now) => {
+      const before = firstSeen.bootCount === boot ? Math.max(0, firstSeen[counter]) : 0;
+      return now[counter] >= before ? now[counter] - before : now[counter];
+    };
+    return { id: name, type, counted: true, rxBytes: sinceSeen('rxBytes'), txBytes: sinceSeen('txBytes') };
   });
 }
 
 export function createAndroidDecoders(): Decoders {
   const nameBoot = createBootTracker();
+  let boot = -1;
   let asleepMs = 0;
   let lastType: LinkType = 'wifi';
 
   function toNetwork(raw: AndroidReply<'network'>): NetworkCounters {
-    if ('interfaces' in raw) return { bits: 64, interfaces: toInterfaces(raw) };
+    if ('interfaces' in raw) return { bits: 64, interfaces: toInterfaces(raw, boot) };
     const { transports, rxBytes, txBytes } = raw;
     if (rxBytes < 0 || txBytes < 0) throw new Error('TrafficStats: unsupported');
     // Total minus mobile is not Wi-Fi on phones that zero the mobile counters, so the total goes undivided.
@@ -105,6 +112,7 @@ export function createAndroidDecoders(): Decoders {
   return {
     async clock(raw) {
       const { bootCount, elapsedMs, awakeMs } = v.parse(ANDROID.clock, raw);
+      boot = bootCount;
       // The two clocks are read one after the other: a step of a few milliseconds is not sleep.
       if (Math.abs(elapsedMs - awakeMs - asleepMs) > 50) asleepMs = elapsedMs - awakeMs;
       return {

@@ -66,7 +66,16 @@ export const ANDROID = {
   memory: v.union([v.object({ meminfo: v.string() }), sizes]),
   diskSpace: sizes,
   network: v.union([
-    v.object({ interfaces: v.array(v.object({ name: v.string(), transport: count, ...traffic })) }),
+    v.object({
+      interfaces: v.array(
+        v.object({
+          name: v.string(),
+          transport: count,
+          ...traffic,
+          firstSeen: v.object({ bootCount: number, ...traffic }),
+        }),
+      ),
+    }),
     // Before Android 12: the whole device's totals, and the transports that are up.
     v.object({ transports: v.array(count), ...traffic }),
   ]),

@@ -87,7 +87,7 @@ export function androidValues(seconds) {
         { name: 'v4-wlan0', transport: 1, rxBytes: 0, txBytes: 0 },
         { name: 'rmnet_data1', transport: 0, rxBytes: 7e6, txBytes: 1e6 },
         { name: 'v4-rmnet_data1', transport: 0, rxBytes: -1, txBytes: -1 },
-      ],
+      ].map((link) => ({ ...link, firstSeen: { bootCount: 1, rxBytes: 500, txBytes: 500 } })),
     },
     battery: { cycles: 212 },
   };
