@@ -1,11 +1,21 @@
+// First, because it must run before anything else is loaded.
+import { createSweeper, tuneEngine } from './engine';
+
 import { join } from 'node:path';
 
 import { HELPER_VERSION } from '@/metrics/protocol';
+import type { Part } from '@/metrics/snapshot';
 
 import { createLinuxReaders } from './linux/readers';
 import { parseOptions, USAGE } from './options';
+import { readParts } from './readers';
 import { listen } from './server/listen';
 import { createHelperServer } from './server/server';
+
+async function openBrowser(url: string) {
+  const { spawn } = await import('node:child_process');
+  spawn(process.execPath, [join(__dirname, 'open-browser.cjs'), url], { stdio: 'ignore' });
+}
 
 async function main() {
   const { port, root, opensBrowser, wantsHelp, wantsVersion } = parseOptions(process.argv.slice(2));
@@ -16,13 +26,19 @@ async function main() {
     root || process.platform === 'linux'
       ? createLinuxReaders(root)
       : await (await import('./desktop/desktop')).createDesktopReaders();
-  const { url, runningVersion } = await listen(createHelperServer(readers, join(__dirname, 'web')), port);
+  const sweep = createSweeper();
+  const read = (parts: readonly Part[]) => {
+    sweep();
+    return readParts(readers, parts);
+  };
+  const { url, runningVersion } = await listen(createHelperServer(read, join(__dirname, 'web')), port);
   console.log(
     runningVersion
       ? `System Activity Monitor ${runningVersion} is already running at ${url}`
       : `System Activity Monitor is running at ${url}\nPress Ctrl+C to stop.`,
   );
-  if (opensBrowser) await (await import('./open-browser')).openBrowser(url);
+  if (opensBrowser) await openBrowser(url);
+  tuneEngine();
 }
 
 main().catch((error: Error) => {

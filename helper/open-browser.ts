@@ -1,7 +1,5 @@
 import open from 'open';
 
-/** On a machine with no browser, the printed address is enough. */
-export async function openBrowser(url: string): Promise<void> {
-  const launcher = await open(url).catch(() => undefined);
-  launcher?.on('error', () => undefined);
-}
+// A program of its own, so that the helper does not keep this library in memory.
+// On a machine with no browser it fails unseen, and the printed address is enough.
+void open(process.argv[2]!);

@@ -15,6 +15,8 @@ export type Result<P extends Part> =
 /** One platform's readers. Each returns at once; a slow one answers from `inBackground`. */
 export type Readers = { [P in Part]?: () => Result<P> } & { clock(parts: readonly Part[]): Clock };
 
+export type Read = (parts: readonly Part[]) => HelperReply;
+
 export const UNAVAILABLE: Missing = { reason: 'unavailable' };
 
 export function isMissing(result: unknown): result is Missing {

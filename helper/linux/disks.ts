@@ -1,6 +1,6 @@
 import type { DiskCounters } from '@/metrics/snapshot';
 
-import type { Files } from './files';
+import { hasHardware, type Files } from './files';
 
 const SECTOR_BYTES = 512;
 const LINE = /^ *\d+ +\d+ +(\S{1,64}) +\d+ +\d+ +(\d{1,16}) +\d+ +\d+ +\d+ +(\d{1,16})(?= |$)/gm;
@@ -10,9 +10,9 @@ const WHOLE_DISK_NAME = /^((sd|vd|xvd|hd)[a-z]+|nvme\d+n\d+|mmcblk\d+)$/;
 function isPhysical(files: Files, name: string): boolean {
   const folder = `/sys/block/${name.replaceAll('/', '!')}`;
   // A hidden disk is one path to an NVMe disk that is listed as well.
-  if (files.exists(`${folder}/device`)) return files.number(`${folder}/hidden`) !== 1;
+  if (hasHardware(files, folder)) return files.number(`${folder}/hidden`) !== 1;
   // Only where /sys is missing or partial does the name decide.
-  return WHOLE_DISK_NAME.test(name) && !files.target(folder).includes('devices/virtual/');
+  return WHOLE_DISK_NAME.test(name) && !files.target(folder).includes('virtual/');
 }
 
 export function createDiskReader(files: Files): (diskstats: string) => DiskCounters | undefined {

@@ -56,3 +56,8 @@ export function createFiles(root = ''): Files {
     target: (path) => orUndefined(() => readlinkSync(root + path)) ?? '',
   };
 }
+
+/** Whether a disk's or an interface's folder in /sys stands for a real device, not one that the kernel made up. */
+export function hasHardware(files: Files, folder: string): boolean {
+  return files.exists(`${folder}/device`) || /devices\/(?!virtual\/)/.test(files.target(folder));
+}

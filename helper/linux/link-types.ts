@@ -1,6 +1,6 @@
 import type { LinkType } from '@/metrics/snapshot';
 
-import type { Files } from './files';
+import { hasHardware, type Files } from './files';
 
 /** ARPHRD values in an interface's `type` file. */
 const LOOPBACK = 772;
@@ -31,7 +31,7 @@ export function typeOf(files: Files, name: string): LinkType {
   const devtype = files.text(`${folder}/uevent`)?.match(/^DEVTYPE=(.*)$/m)?.[1];
   if (devtype === 'wlan' || has('wireless') || has('phy80211')) return 'wifi';
   if (devtype === 'wwan') return 'cellular';
-  if (has('device')) {
+  if (hasHardware(files, folder)) {
     // A switch port, or a virtual function behind a cloud adapter, repeats another device's traffic.
     if (devtype === 'dsa' || has('master/device')) return 'virtual';
     // Many modems present themselves as Ethernet.

@@ -4,8 +4,8 @@ import { HELPER_PATH, SOCKET_HEADER } from '@/metrics/protocol';
 
 import { checkCaller, MAX_REQUEST_BYTES, parseRequest, Refusal } from './guards';
 import { createUpgradeHandler } from './socket';
-import { createWebHandler } from './web';
-import { readParts, type Readers } from '../readers';
+import { serveWeb } from './web';
+import type { Read } from '../readers';
 
 /** Longer than the slowest refresh rate, so that one connection serves a whole visit. */
 const KEEP_ALIVE_MS = 65_000;
@@ -32,14 +32,13 @@ function orRefuse(response: ServerResponse, serve: () => void) {
   }
 }
 
-function exchange(readers: Readers, request: IncomingMessage, response: ServerResponse) {
+function exchange(read: Read, request: IncomingMessage, response: ServerResponse) {
   if (request.method !== 'POST') throw new Refusal(405, 'Use POST.');
   if (!/^application\/json\s*(;|$)/i.test(request.headers['content-type'] ?? '')) {
     throw new Refusal(415, 'Send application/json.');
   }
   let body = '';
-  const onEnd = () =>
-    orRefuse(response, () => sendJson(response, 200, readParts(readers, parseRequest(body))));
+  const onEnd = () => orRefuse(response, () => sendJson(response, 200, read(parseRequest(body))));
   // Latin-1 makes the length a count of bytes, and every word of the protocol is ASCII.
   const onData = (chunk: Buffer) => {
     body += chunk.toString('latin1');
@@ -50,13 +49,12 @@ function exchange(readers: Readers, request: IncomingMessage, response: ServerRe
   request.on('data', onData).on('end', onEnd);
 }
 
-export function createHelperServer(readers: Readers, webFolder: string): Server {
-  const serveWeb = createWebHandler(webFolder);
+export function createHelperServer(read: Read, webFolder: string): Server {
   return createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) =>
     orRefuse(response, () => {
       checkCaller(request);
-      if (request.url === HELPER_PATH) exchange(readers, request, response);
-      else serveWeb(request, response);
+      if (request.url === HELPER_PATH) exchange(read, request, response);
+      else serveWeb(webFolder, request, response);
     }),
-  ).on('upgrade', createUpgradeHandler(readers));
+  ).on('upgrade', createUpgradeHandler(read));
 }

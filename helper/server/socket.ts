@@ -6,12 +6,12 @@ import { WebSocketServer } from 'ws';
 import { HELPER_PATH, MAX_REPLY_LENGTH } from '@/metrics/protocol';
 
 import { checkCaller, MAX_REQUEST_BYTES, parseRequest, Refusal } from './guards';
-import { readParts, type Readers } from '../readers';
+import type { Read } from '../readers';
 
 const POLICY_VIOLATION = 1008;
 
 /** The same exchange over a WebSocket, a message each way, at a fraction of a POST's cost. */
-export function createUpgradeHandler(readers: Readers) {
+export function createUpgradeHandler(read: Read) {
   const server = new WebSocketServer({
     noServer: true,
     clientTracking: false,
@@ -34,7 +34,7 @@ export function createUpgradeHandler(readers: Readers) {
         // A caller that asks without reading the replies must not fill the helper's memory.
         if (socket.bufferedAmount > MAX_REPLY_LENGTH) return socket.terminate();
         try {
-          socket.send(JSON.stringify(readParts(readers, parseRequest(message.toString()))));
+          socket.send(JSON.stringify(read(parseRequest(message.toString()))));
         } catch (error) {
           socket.close(POLICY_VIOLATION, (error as Refusal).message);
         }

@@ -1,7 +1,6 @@
-import { existsSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 import type { IncomingMessage, ServerResponse } from 'node:http';
-
-import sirv from 'sirv';
+import { extname, join } from 'node:path';
 
 import { Refusal } from './guards';
 
@@ -17,29 +16,69 @@ const POLICY = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+const TYPES: Record<string, string> = {
+  '.html': 'text/html; charset=utf-8',
+  '.js': 'text/javascript; charset=utf-8',
+  '.css': 'text/css; charset=utf-8',
+  '.json': 'application/json',
+  '.wasm': 'application/wasm',
+  '.ttf': 'font/ttf',
+  '.png': 'image/png',
+  '.svg': 'image/svg+xml',
+  '.ico': 'image/x-icon',
+};
+
 /** Expo puts a hash of the contents in the name of every bundle and asset. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+/** A segment that starts with a dot, or a character that some system reads as more than part of a name. */
+const UNSAFE_PATH = /\/\.|[\\:\0]/;
+const CHUNK_BYTES = 64 * 1024;
 
-function setHeaders(response: ServerResponse, path: string) {
-  response.setHeader('Cache-Control', HASHED_NAME.test(path) ? 'max-age=31536000, immutable' : 'no-cache');
+function pathOf(url: string): string {
+  try {
+    const path = decodeURIComponent(url.split('?')[0]!);
+    if (path.startsWith('/') && !UNSAFE_PATH.test(path)) return path;
+  } catch {
+    // A broken escape is refused like any other bad path.
+  }
+  throw new Refusal(400, 'That is not a path in the web build.');
+}
+
+const spareBuffers: Buffer[] = [];
+
+/** Sends a file through one reused buffer. A stream's spent chunks would add 10 MiB to the helper. */
+function sendFile(descriptor: number, response: ServerResponse) {
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafeSlow(CHUNK_BYTES);
+  response.once('close', () => {
+    closeSync(descriptor);
+    if (response.writableFinished) spareBuffers.push(buffer);
+  });
+  function sendNext(error?: Error | null) {
+    if (error || response.destroyed) return;
+    const length = readSync(descriptor, buffer);
+    if (length === 0) response.end();
+    else response.write(buffer.subarray(0, length), sendNext);
+  }
+  sendNext();
 }
 
 /** Serves the web build, with its page for any route. */
-export function createWebHandler(folder: string) {
-  // `dev` looks files up on each request, so a rebuild needs no restart.
-  const serve = sirv(folder, { dev: true, etag: true, single: true, setHeaders });
-  return (request: IncomingMessage, response: ServerResponse) => {
-    if (request.method !== 'GET' && request.method !== 'HEAD') throw new Refusal(405, 'Use GET.');
-    if (/(\/|\\|%2f|%5c)(\.|%2e){2}|%00/i.test(request.url!.split('?')[0]!)) {
-      throw new Refusal(400, 'The path leaves the web build.');
-    }
-    // Nothing here is streamed media, and sirv throws on a range that runs backwards.
-    delete request.headers.range;
-    response.setHeader('Content-Security-Policy', POLICY);
-    response.setHeader('X-Content-Type-Options', 'nosniff');
-    response.setHeader('Referrer-Policy', 'no-referrer');
-    serve(request, response, () => {
-      throw new Refusal(404, existsSync(folder) ? 'No such file.' : 'No web build. Run `npm run build`.');
-    });
-  };
+export function serveWeb(folder: string, request: IncomingMessage, response: ServerResponse): void {
+  if (request.method !== 'GET' && request.method !== 'HEAD') throw new Refusal(405, 'Use GET.');
+  const path = pathOf(request.url!);
+  const file = join(folder, extname(path) ? path : 'index.html');
+  const stats = existsSync(file) && statSync(file);
+  if (!stats || !stats.isFile()) {
+    throw new Refusal(404, existsSync(folder) ? 'No such file.' : 'No web build. Run `npm run build`.');
+  }
+  const descriptor = openSync(file, 'r');
+  response.writeHead(200, {
+    'Content-Type': TYPES[extname(file)] ?? 'application/octet-stream',
+    'Content-Length': stats.size,
+    'Cache-Control': HASHED_NAME.test(file) ? 'max-age=31536000, immutable' : 'no-cache',
+    'Content-Security-Policy': POLICY,
+    'X-Content-Type-Options': 'nosniff',
+    'Referrer-Policy': 'no-referrer',
+  });
+  sendFile(descriptor, response);
 }
