@@ -1,14 +1,19 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 
 import { HELPER_PATH, SOCKET_HEADER } from '@/metrics/protocol';
+import { HOUR, MINUTE } from '@/metrics/time';
 
 import { checkCaller, MAX_REQUEST_BYTES, parseRequest, Refusal } from './guards';
 import { createUpgradeHandler } from './socket';
 import { serveWeb } from './web';
 import type { Read } from '../readers';
 
-/** Longer than the slowest refresh rate, so that one connection serves a whole visit. */
-const KEEP_ALIVE_MS = 65_000;
+const SERVER_OPTIONS = {
+  // Longer than the slowest refresh rate, so that one connection serves a whole visit.
+  keepAliveTimeout: MINUTE,
+  // The search for stalled requests is all that wakes an idle helper.
+  connectionsCheckingInterval: HOUR,
+};
 
 function sendJson(response: ServerResponse, status: number, value: unknown) {
   const body = JSON.stringify(value);
@@ -50,7 +55,7 @@ function exchange(read: Read, request: IncomingMessage, response: ServerResponse
 }
 
 export function createHelperServer(read: Read, webFolder: string): Server {
-  return createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) =>
+  return createServer(SERVER_OPTIONS, (request, response) =>
     orRefuse(response, () => {
       checkCaller(request);
       if (request.url === HELPER_PATH) exchange(read, request, response);

@@ -10,7 +10,7 @@ import type { Read } from '../readers';
 
 const POLICY_VIOLATION = 1008;
 
-/** The same exchange over a WebSocket, a message each way, at a fraction of a POST's cost. */
+/** The same exchange over a WebSocket, a message each way, with no HTTP to parse on each tick. */
 export function createUpgradeHandler(read: Read) {
   const server = new WebSocketServer({
     noServer: true,
