@@ -1,4 +1,5 @@
 import type { Group, Kind } from './kinds';
+import type { Part } from './snapshot';
 
 /** The last three are states: their value is an index into a list of names. */
 export type Unit =
@@ -19,6 +20,8 @@ export type Unit =
 export interface Metric {
   /** The kind that holds its settings and sets its rate. */
   kind: Kind;
+  /** What a source must fetch for it. */
+  part: Part;
   unit: Unit;
   /** A value outside these is no reading. */
   bounds: readonly [number, number];
@@ -38,8 +41,15 @@ const BOUNDS: Partial<Record<Unit, Metric['bounds']>> = {
   networkRate: [0, 1e12],
 };
 
-const metric = (kind: Kind, unit: Unit, keep: Metric['keep'], more?: Partial<Metric>): Metric => ({
+const metric = (
+  kind: Kind,
+  part: Part,
+  unit: Unit,
+  keep: Metric['keep'],
+  more?: Partial<Metric>,
+): Metric => ({
   kind,
+  part,
   unit,
   keep,
   bounds: BOUNDS[unit] ?? [0, Number.MAX_SAFE_INTEGER],
@@ -47,48 +57,48 @@ const metric = (kind: Kind, unit: Unit, keep: Metric['keep'], more?: Partial<Met
 });
 
 export const METRICS = {
-  diskUsed: metric('diskUsed', 'diskBytes', 'history'),
-  diskFree: metric('diskUsed', 'diskBytes', 'history'),
-  diskTotal: metric('diskUsed', 'diskBytes', 'latest'),
-  diskPercent: metric('diskUsed', 'percent', 'trail'),
-  diskRead: metric('diskIO', 'diskRate', 'history'),
-  diskWrite: metric('diskIO', 'diskRate', 'history'),
+  diskUsed: metric('diskUsed', 'diskSpace', 'diskBytes', 'history'),
+  diskFree: metric('diskUsed', 'diskSpace', 'diskBytes', 'history'),
+  diskTotal: metric('diskUsed', 'diskSpace', 'diskBytes', 'latest'),
+  diskPercent: metric('diskUsed', 'diskSpace', 'percent', 'trail'),
+  diskRead: metric('diskIO', 'diskIO', 'diskRate', 'history'),
+  diskWrite: metric('diskIO', 'diskIO', 'diskRate', 'history'),
 
-  cpu: metric('cpu', 'percent', 'history'),
-  cpuCore: metric('cpu', 'percent', 'latest', { lead: 'highest' }),
-  cpuBusiest: metric('cpu', 'percent', 'trail'),
-  cpuClock: metric('cpu', 'hertz', 'history'),
-  cpuTemp: metric('cpuTemp', 'celsius', 'history'),
-  thermal: metric('cpuTemp', 'thermalState', 'trail'),
+  cpu: metric('cpu', 'cpu', 'percent', 'history'),
+  cpuCore: metric('cpu', 'cpu', 'percent', 'latest', { lead: 'highest' }),
+  cpuBusiest: metric('cpu', 'cpu', 'percent', 'trail'),
+  cpuClock: metric('cpu', 'cpu', 'hertz', 'history'),
+  cpuTemp: metric('cpuTemp', 'cpuTemp', 'celsius', 'history'),
+  thermal: metric('cpuTemp', 'thermal', 'thermalState', 'trail'),
 
-  ram: metric('ram', 'percent', 'history'),
-  ramTotal: metric('ram', 'memoryBytes', 'latest'),
-  ramUsed: metric('ram', 'memoryBytes', 'trail'),
-  ramFree: metric('ram', 'memoryBytes', 'trail'),
-  ramApp: metric('ram', 'memoryBytes', 'trail'),
-  ramWired: metric('ram', 'memoryBytes', 'trail'),
-  ramCompressed: metric('ram', 'memoryBytes', 'trail'),
-  ramCached: metric('ram', 'memoryBytes', 'trail'),
-  swap: metric('swap', 'memoryBytes', 'history'),
-  swapTotal: metric('swap', 'memoryBytes', 'latest'),
-  pressure: metric('pressure', 'percent', 'history'),
+  ram: metric('ram', 'memory', 'percent', 'history'),
+  ramTotal: metric('ram', 'memory', 'memoryBytes', 'latest'),
+  ramUsed: metric('ram', 'memory', 'memoryBytes', 'trail'),
+  ramFree: metric('ram', 'memory', 'memoryBytes', 'trail'),
+  ramApp: metric('ram', 'memory', 'memoryBytes', 'trail'),
+  ramWired: metric('ram', 'memory', 'memoryBytes', 'trail'),
+  ramCompressed: metric('ram', 'memory', 'memoryBytes', 'trail'),
+  ramCached: metric('ram', 'memory', 'memoryBytes', 'trail'),
+  swap: metric('swap', 'memory', 'memoryBytes', 'history'),
+  swapTotal: metric('swap', 'memory', 'memoryBytes', 'latest'),
+  pressure: metric('pressure', 'memory', 'percent', 'history'),
 
-  netDown: metric('netDown', 'networkRate', 'history'),
-  linkDown: metric('netDown', 'networkRate', 'latest', { lead: 'highest' }),
-  netUp: metric('netUp', 'networkRate', 'history'),
-  linkUp: metric('netUp', 'networkRate', 'latest', { lead: 'highest' }),
+  netDown: metric('netDown', 'network', 'networkRate', 'history'),
+  linkDown: metric('netDown', 'network', 'networkRate', 'latest', { lead: 'highest' }),
+  netUp: metric('netUp', 'network', 'networkRate', 'history'),
+  linkUp: metric('netUp', 'network', 'networkRate', 'latest', { lead: 'highest' }),
 
-  battery: metric('battery', 'percent', 'history'),
-  chargeState: metric('battery', 'chargeState', 'latest'),
+  battery: metric('battery', 'battery', 'percent', 'history'),
+  chargeState: metric('battery', 'battery', 'chargeState', 'latest'),
   // A new battery can hold a little more than its design capacity.
-  batteryHealth: metric('battery', 'percent', 'trail', { bounds: [5, 130] }),
+  batteryHealth: metric('battery', 'battery', 'percent', 'trail', { bounds: [5, 130] }),
   // Firmware that does not count cycles reports 0.
-  batteryCycles: metric('battery', 'count', 'latest', { bounds: [1, 20_000] }),
-  lowPower: metric('battery', 'flag', 'latest'),
+  batteryCycles: metric('battery', 'battery', 'count', 'latest', { bounds: [1, 20_000] }),
+  lowPower: metric('battery', 'battery', 'flag', 'latest'),
 
-  btBattery: metric('btBattery', 'percent', 'history', { lead: 'lowest' }),
-  gpu: metric('gpu', 'percent', 'history', { lead: 'highest' }),
-  fan: metric('fan', 'rpm', 'history', { lead: 'highest' }),
+  btBattery: metric('btBattery', 'btBattery', 'percent', 'history', { lead: 'lowest' }),
+  gpu: metric('gpu', 'gpu', 'percent', 'history', { lead: 'highest' }),
+  fan: metric('fan', 'fan', 'rpm', 'history', { lead: 'highest' }),
 };
 export type MetricId = keyof typeof METRICS;
 export const METRIC_IDS = Object.keys(METRICS) as MetricId[];

@@ -1,5 +1,3 @@
-import type { Part } from './snapshot';
-
 export const GROUPS = [
   'disk',
   'processor',
@@ -20,8 +18,6 @@ export type RefreshSeconds = (typeof REFRESH_CHOICES)[number];
 
 interface KindEntry {
   group: Group;
-  /** What a source must fetch for it. */
-  parts: readonly Part[];
   color: string;
   graphType: GraphType;
   refreshSeconds: RefreshSeconds;
@@ -29,27 +25,26 @@ interface KindEntry {
 
 const kind = (
   group: Group,
-  parts: Part[],
   color: string,
   graphType: GraphType,
   refreshSeconds: RefreshSeconds,
-): KindEntry => ({ group, parts, color, graphType, refreshSeconds });
+): KindEntry => ({ group, color, graphType, refreshSeconds });
 
 /** A kind is what the owner configures and the sampler schedules. Its defaults are here. */
 export const KINDS = {
-  diskUsed: kind('disk', ['diskSpace'], '#dda15e', 'area', 10),
-  diskIO: kind('disk', ['diskIO'], '#c9962f', 'area', 1),
-  cpu: kind('processor', ['cpu'], '#606c38', 'area', 1),
-  cpuTemp: kind('processor', ['cpuTemp', 'thermal'], '#bc6c25', 'line', 2),
-  ram: kind('memory', ['memory'], '#4e8c81', 'area', 1),
-  swap: kind('memory', ['memory'], '#7d5a6e', 'area', 5),
-  pressure: kind('memory', ['memory'], '#4e8c81', 'line', 2),
-  netDown: kind('network', ['network'], '#6f92a8', 'area', 1),
-  netUp: kind('network', ['network'], '#bc6c25', 'area', 1),
-  battery: kind('battery', ['battery'], '#80ac4d', 'line', 10),
-  btBattery: kind('bluetooth', ['btBattery'], '#9b8ec4', 'line', 10),
-  gpu: kind('graphics', ['gpu'], '#c17f86', 'area', 2),
-  fan: kind('fans', ['fan'], '#7d5a6e', 'line', 2),
+  diskUsed: kind('disk', '#dda15e', 'area', 5),
+  diskIO: kind('disk', '#c9962f', 'area', 1),
+  cpu: kind('processor', '#606c38', 'area', 1),
+  cpuTemp: kind('processor', '#bc6c25', 'line', 2),
+  ram: kind('memory', '#4e8c81', 'area', 1),
+  swap: kind('memory', '#7d5a6e', 'area', 2),
+  pressure: kind('memory', '#4e8c81', 'line', 2),
+  netDown: kind('network', '#6f92a8', 'area', 1),
+  netUp: kind('network', '#bc6c25', 'area', 1),
+  battery: kind('battery', '#80ac4d', 'line', 5),
+  btBattery: kind('bluetooth', '#9b8ec4', 'line', 10),
+  gpu: kind('graphics', '#c17f86', 'area', 2),
+  fan: kind('fans', '#7d5a6e', 'line', 2),
 };
 export type Kind = keyof typeof KINDS;
 export const KIND_IDS = Object.keys(KINDS) as Kind[];

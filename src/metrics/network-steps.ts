@@ -1,0 +1,116 @@
+import type { Clock, Link, NetworkCounters } from './snapshot';
+
+/** The last time that a counter spoke. `atMs` is on the clock that runs from boot. */
+interface Mark {
+  bytes: number;
+  packets?: number;
+  atMs: number;
+}
+
+interface LinkMarks {
+  id: string;
+  instance?: string;
+  counted: boolean;
+  present: boolean;
+  rx: Mark;
+  tx: Mark;
+}
+
+/** All that is needed of earlier readings. Plain JSON, so that it can be stored. */
+export interface NetworkBaseline {
+  clock: Clock;
+  links: LinkMarks[];
+}
+
+export interface CounterStep {
+  /**
+   * `moved`: advanced normally. `new`: known to have started from zero, so all of it is new traffic.
+   * `reset`: fell. `silent`: reads 0 after a higher value. `first`: there is nothing to compare with.
+   */
+  outcome: 'moved' | 'new' | 'reset' | 'silent' | 'first';
+  bytes: number;
+  /** When the bytes began to gather, on the clock that runs from boot. */
+  sinceMs: number;
+  /** The counter may have wrapped or restarted unseen, so `bytes` is a lower bound. */
+  mayBeShort: boolean;
+}
+
+export interface NetworkStep {
+  baseline: NetworkBaseline;
+  rebooted: boolean;
+  links: { link: Link; rx: CounterStep; tx: CounterStep }[];
+  /** A counted interface went away or was recreated, taking its last bytes with it. */
+  lostLink: boolean;
+}
+
+const WRAP = 2 ** 32;
+const DEFAULT_MTU = 1500;
+const FRAME_HEADER = 14;
+
+function stepCounter(before: Mark, after: Mark, bits: number, mtu = DEFAULT_MTU): CounterStep {
+  const step = { sinceMs: before.atMs, bytes: 0, mayBeShort: false };
+  if (after.bytes === 0 && before.bytes > 0) return { ...step, outcome: 'silent' };
+
+  const packets = (after.packets ?? NaN) - (before.packets ?? NaN);
+  const room = packets * (mtu + FRAME_HEADER);
+  let bytes = after.bytes - before.bytes;
+  if (bytes < 0) {
+    const isWrap = bits === 32 && bytes > -WRAP && room >= bytes + WRAP;
+    if (!isWrap) return { ...step, outcome: 'reset' };
+    bytes += WRAP;
+  }
+  return {
+    ...step,
+    outcome: 'moved',
+    bytes,
+    mayBeShort: packets < 0 || (bits === 32 && room >= bytes + WRAP),
+  };
+}
+
+/** Compares a reading with the baseline, one counter at a time. Rates and data usage both rest on it. */
+export function stepNetwork(
+  previous: NetworkBaseline | undefined,
+  clock: Clock,
+  { bits, interfaces }: NetworkCounters,
+): NetworkStep {
+  const rebooted = previous !== undefined && previous.clock.bootId !== clock.bootId;
+  const known = new Map(rebooted ? [] : previous?.links.map((marks) => [marks.id, marks]));
+  const zero: Mark = { bytes: 0, packets: 0, atMs: rebooted ? 0 : (previous?.clock.elapsedMs ?? 0) };
+  const kept: LinkMarks[] = [];
+  let lostLink = false;
+
+  const links = interfaces.map((link) => {
+    let before = known.get(link.id);
+    known.delete(link.id);
+    if (before?.instance && link.instance && before.instance !== link.instance) {
+      lostLink ||= before.counted && before.present;
+      before = undefined;
+    }
+    const step = (from: Mark | undefined, to: Mark): CounterStep => {
+      if (!previous) return { outcome: 'first', bytes: 0, sinceMs: to.atMs, mayBeShort: false };
+      const result = stepCounter(from ?? zero, to, bits, link.mtu);
+      return from ? result : { ...result, outcome: 'new' };
+    };
+    const rxMark = { bytes: link.rxBytes, packets: link.rxPackets, atMs: clock.elapsedMs };
+    const txMark = { bytes: link.txBytes, packets: link.txPackets, atMs: clock.elapsedMs };
+    const rx = step(before?.rx, rxMark);
+    const tx = step(before?.tx, txMark);
+    kept.push({
+      id: link.id,
+      instance: link.instance,
+      counted: link.counted,
+      present: true,
+      rx: before && rx.outcome === 'silent' ? before.rx : rxMark,
+      tx: before && tx.outcome === 'silent' ? before.tx : txMark,
+    });
+    return { link, rx, tx };
+  });
+
+  // A counted interface may come back with its old counters. The others come and go by the hundred.
+  for (const gone of known.values()) {
+    if (!gone.counted) continue;
+    lostLink ||= gone.present;
+    kept.push({ ...gone, present: false });
+  }
+  return { baseline: { clock, links: kept }, rebooted, links, lostLink };
+}
