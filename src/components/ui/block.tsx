@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { Txt } from './txt';
+
+interface Props {
+  label: string;
+  /** Small print under the content. */
+  note?: string;
+  children?: ReactNode;
+}
+
+/** Content under a label in small capitals. */
+export function Block({ label, note, children }: Props) {
+  return (
+    <View style={styles.block}>
+      <Txt variant="caps" tone="quiet" role="heading" aria-level={2}>
+        {label}
+      </Txt>
+      {children}
+      {note ? (
+        <Txt variant="caption" tone="quiet">
+          {note}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ block: { gap: SPACING.sm } });

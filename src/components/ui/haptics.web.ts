@@ -1,0 +1,4 @@
+// A computer has nothing to vibrate.
+export function tapHaptic(): void {}
+
+export function selectionHaptic(): void {}
