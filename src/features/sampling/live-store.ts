@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+
+import { METRIC_IDS, type MetricId } from '@/metrics/catalogue';
+import type { Point, Reading } from '@/metrics/reading';
+import type { Part, Snapshot } from '@/metrics/snapshot';
+
+/** One fan, core, interface or device. */
+export interface LiveSource {
+  id: string;
+  label?: string;
+  reading: Reading;
+  points: readonly Point[];
+}
+
+/** For a metric with several sources, `reading` and `points` are those of the one that leads. */
+export interface LiveMetric {
+  reading: Reading;
+  /** The last samples, oldest first. They stay when the reading goes missing. */
+  points: readonly Point[];
+  sources: readonly LiveSource[];
+  estimated: boolean;
+}
+
+interface LiveState {
+  metrics: Record<MetricId, LiveMetric>;
+  /** The last snapshot that was asked for each part. */
+  snapshots: Partial<Record<Part, Snapshot>>;
+}
+
+const WAITING: LiveMetric = { reading: 'waiting', points: [], sources: [], estimated: false };
+
+/** A metric's object is replaced only when it changes, so a tick redraws nothing else. */
+export const useLive = create<LiveState>(() => ({
+  metrics: Object.fromEntries(METRIC_IDS.map((id) => [id, WAITING])) as LiveState['metrics'],
+  snapshots: {},
+}));
+
+export function useLiveMetric(metric: MetricId): LiveMetric {
+  return useLive((live) => live.metrics[metric]);
+}
+
+export function useReading(metric: MetricId): Reading {
+  return useLive((live) => live.metrics[metric].reading);
+}
+
+export function usePoints(metric: MetricId): readonly Point[] {
+  return useLive((live) => live.metrics[metric].points);
+}
