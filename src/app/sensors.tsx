@@ -1,0 +1,1 @@
+export { SensorsScreen as default } from '@/features/settings/sensors/sensors-screen';
