@@ -1,17 +1,41 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Amount } from '@/components/ui/amount';
 import { Screen } from '@/components/ui/screen';
-import { useUnitChoices } from '@/features/preferences/use-appearance';
-import { useReading } from '@/features/sampling/live-store';
-import { showReading } from '@/locales/format';
+import { Txt } from '@/components/ui/txt';
+import { useLiveValue } from '@/features/sampling/live-store';
+import { HEADLINE } from '@/metrics/catalogue';
+import { GROUPS } from '@/metrics/kinds';
+import { hasValue } from '@/metrics/reading';
+
+import { CardGrid } from './card-grid';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  const shown = showReading(useReading('cpu'), 'percent', useUnitChoices());
   return (
-    <Screen title={t('common.tabs.index')}>
-      <Amount shown={shown} testID="value-processor" />
+    <Screen title={t('common.tabs.index')} header={<Masthead />} maxWidth={1440}>
+      <CardGrid />
     </Screen>
+  );
+}
+
+function Masthead() {
+  const { t } = useTranslation();
+  const state = useLiveValue(({ metrics }) => {
+    const readings = GROUPS.map((group) => metrics[HEADLINE[group]].reading);
+    if (readings.some(hasValue)) return 'live';
+    if (readings.includes('helperRequired')) return 'paused';
+    if (readings.includes('helperOutdated')) return 'outdated';
+    return readings.includes('waiting') ? 'starting' : 'allOff';
+  });
+  return (
+    <View>
+      <Txt variant="masthead" role="heading">
+        {t('dashboard.title')}
+      </Txt>
+      <Txt tone="quiet" role="status">
+        {t(`dashboard.${state}`)}
+      </Txt>
+    </View>
   );
 }

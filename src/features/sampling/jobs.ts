@@ -16,8 +16,8 @@ export interface Job {
   baseline?: Baseline;
   /** Why the last run gave no values. */
   absence?: Absence;
-  /** The last run that gave values or a baseline. `sourceMs` is on the source's clock. */
-  last?: { at: number; sourceMs: number; interval: number };
+  /** The last run that gave values or a baseline. */
+  last?: { at: number; interval: number };
 }
 
 /** Hardware that is not there is looked for this often at most. */

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { useFocusedStore } from '@/hooks/use-focused-store';
 import { METRIC_IDS, type MetricId } from '@/metrics/catalogue';
 import type { Point, Reading } from '@/metrics/reading';
 import type { Part, Snapshot } from '@/metrics/snapshot';
@@ -35,14 +36,19 @@ export const useLive = create<LiveState>(() => ({
   snapshots: {},
 }));
 
+/** For components. The selector must return something that the store holds, or a primitive. */
+export function useLiveValue<Value>(selector: (live: LiveState) => Value): Value {
+  return useFocusedStore(useLive, selector);
+}
+
 export function useLiveMetric(metric: MetricId): LiveMetric {
-  return useLive((live) => live.metrics[metric]);
+  return useLiveValue((live) => live.metrics[metric]);
 }
 
 export function useReading(metric: MetricId): Reading {
-  return useLive((live) => live.metrics[metric].reading);
+  return useLiveValue((live) => live.metrics[metric].reading);
 }
 
 export function usePoints(metric: MetricId): readonly Point[] {
-  return useLive((live) => live.metrics[metric].points);
+  return useLiveValue((live) => live.metrics[metric].points);
 }

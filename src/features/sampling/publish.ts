@@ -24,18 +24,25 @@ function samplesOf(metric: MetricId, live: LiveMetric, at: number, span: number)
   );
 }
 
+/** Counters are timed on their source's clock, which no one can set. */
+function timeSinceLast({ baseline, last }: Job, { clock }: Snapshot, at: number): number {
+  if (!baseline) return at - (last?.at ?? -Infinity);
+  return clock?.bootId === baseline.clock.bootId ? clock.elapsedMs - baseline.clock.elapsedMs : Infinity;
+}
+
 /** Measures a snapshot for the jobs that asked for it, in one update of the live store. */
 export function publish(jobs: readonly Job[], snapshot: Snapshot, at: number): Sample[] {
   const metrics = { ...useLive.getState().metrics };
   const snapshots = { ...useLive.getState().snapshots };
   const samples: Sample[] = [];
-  const sourceMs = snapshot.clock?.elapsedMs ?? at;
   // Jobs that share a part and run at one rate share a baseline too, and so one measurement.
   const measured = new Map<Baseline | Part, Measurement | Absence>();
 
   for (const job of jobs) {
     const interval = chosenInterval(job);
-    const elapsed = sourceMs - (job.last?.sourceMs ?? -Infinity);
+    const elapsed = timeSinceLast(job, snapshot, at);
+    // A source that answers from a cache can repeat its counters.
+    if (job.baseline && elapsed <= 0) continue;
     const isUnbroken =
       elapsed > 0 && elapsed <= Math.max(interval, job.last?.interval ?? 0) * 1.5 + LATENESS_MS;
     const baseline = isUnbroken ? job.baseline : undefined;
@@ -62,7 +69,7 @@ export function publish(jobs: readonly Job[], snapshot: Snapshot, at: number): S
     } else {
       job.absence = metrics[job.metrics[0]!].reading === 'waiting' ? 'waiting' : undefined;
       job.baseline = result.baseline;
-      job.last = { at, sourceMs, interval };
+      job.last = { at, interval };
     }
   }
   useLive.setState({ metrics, snapshots });

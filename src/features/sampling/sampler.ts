@@ -1,9 +1,9 @@
 import { usePreferences } from '@/features/preferences/preferences';
 import type { Source } from '@/features/sources/source';
 import { KIND_IDS, type Kind } from '@/metrics/kinds';
-import { absenceOf, absentSnapshot, type Part, type Snapshot } from '@/metrics/snapshot';
+import { absenceOf, absentSnapshot, PARTS, type Part, type Snapshot } from '@/metrics/snapshot';
 
-import { currentInterval, isEnabled, type Job } from './jobs';
+import { createJobs, currentInterval, isEnabled, type Job } from './jobs';
 import { Lane } from './lane';
 import { publish, type Sample } from './publish';
 
@@ -29,6 +29,8 @@ export class Sampler {
 
   setSources(sources: readonly Source[]): void {
     this.lanes = sources.map((source) => new Lane(source));
+    const unclaimed = PARTS.filter((part) => !sources.some(({ parts }) => parts.includes(part)));
+    publish(createJobs(unclaimed), absentSnapshot(unclaimed, 'unavailable'), Date.now());
   }
 
   get isRunning(): boolean {

@@ -15,6 +15,7 @@ import { useActiveScheme } from '@/constants/color-scheme';
 import { ThemeContext, THEMES } from '@/constants/theme';
 import { OwnerGate } from '@/features/database/owner-gate';
 
+import { withFocus } from './focus-layout';
 import { launch } from './lifecycle';
 
 void SplashScreen.preventAutoHideAsync();
@@ -39,7 +40,10 @@ export function AppRoot() {
       <ThemeContext value={theme}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
         <OwnerGate>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.page } }} />
+          <Stack
+            screenLayout={withFocus}
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.page } }}
+          />
         </OwnerGate>
       </ThemeContext>
     </GestureHandlerRootView>

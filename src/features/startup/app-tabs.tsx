@@ -9,6 +9,8 @@ import { useSharedValue } from 'react-native-reanimated';
 import { TabBarHidden } from '@/components/ui/tab-bar-shift';
 import { TabCapsule } from '@/components/ui/tab-capsule';
 
+import { withFocus } from './focus-layout';
+
 const TABS = [
   { name: 'index', icon: Activity },
   { name: 'status-bar', icon: PanelTop },
@@ -23,6 +25,7 @@ export function AppTabs() {
   return (
     <TabBarHidden value={hidden}>
       <Tabs
+        screenLayout={withFocus}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
         screenListeners={{ focus: () => hidden.set(false) }}
         tabBar={({ state, navigation }) => (

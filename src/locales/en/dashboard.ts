@@ -1,1 +1,20 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  title: 'Activity',
+  live: 'Updating live',
+  starting: 'Taking the first readings',
+  paused: 'Not live: the helper is not answering',
+  outdated: 'Not live: the helper needs an update',
+  allOff: 'Nothing is being read',
+  allHidden: { title: 'No cards to show', body: 'Every card is hidden.', action: 'Choose cards' },
+  note: {
+    free: '{{amount}} free',
+    of: '{{used}} of {{total}}',
+    up: '↑ {{rate}}',
+    health: 'Health {{percent}}',
+    more: '{{name}}, {{others}} more',
+    busiest: 'Busiest core {{percent}}',
+    thermal: 'Thermal: {{state}}',
+    fans_one: '{{count}} fan',
+    fans_other: 'Fastest of {{count}}',
+  },
+} as const;

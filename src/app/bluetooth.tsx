@@ -1,0 +1,1 @@
+export { BluetoothScreen as default } from '@/features/bluetooth/bluetooth-screen';
