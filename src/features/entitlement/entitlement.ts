@@ -18,7 +18,12 @@ const entitlementSchema = v.object({
 });
 export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 
-export const NEVER_VERIFIED: Entitlement = { isPro: false, productType: null, expiresAt: null, verifiedAt: 0 };
+export const NEVER_VERIFIED: Entitlement = {
+  isPro: false,
+  productType: null,
+  expiresAt: null,
+  verifiedAt: 0,
+};
 
 /** What applies now. Ask gate.ts what it allows. */
 export const useEntitlement = create<Entitlement>(() => NEVER_VERIFIED);

@@ -139,7 +139,8 @@ async function inBillingGrace(): Promise<Receipt | null> {
     for (const { renewalInfo } of statuses) {
       const expiresAt = renewalInfo?.gracePeriodExpirationDate ?? 0;
       // A status covers the whole subscription group, so it has to say which plan it is for.
-      const isThisPlan = (renewalInfo?.autoRenewPreference ?? PRODUCT_IDS[productType]) === PRODUCT_IDS[productType];
+      const isThisPlan =
+        (renewalInfo?.autoRenewPreference ?? PRODUCT_IDS[productType]) === PRODUCT_IDS[productType];
       if (isThisPlan && expiresAt > Date.now()) return { productType, expiresAt };
     }
   }

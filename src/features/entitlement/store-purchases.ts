@@ -24,7 +24,9 @@ export function receiptOf(purchase: Purchase): Receipt | null {
 
 export function bestReceipt(purchases: readonly Purchase[]): Receipt | null {
   const rank = (receipt: Receipt) => PRODUCT_TYPES.indexOf(receipt.productType);
-  return purchases.flatMap((purchase) => receiptOf(purchase) ?? []).sort((a, b) => rank(b) - rank(a))[0] ?? null;
+  return (
+    purchases.flatMap((purchase) => receiptOf(purchase) ?? []).sort((a, b) => rank(b) - rank(a))[0] ?? null
+  );
 }
 
 const TROUBLES: Partial<Record<`${ErrorCode}`, BillingTrouble>> = {

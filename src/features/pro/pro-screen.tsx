@@ -80,7 +80,11 @@ function Checkout({ billing }: { billing: Billing }) {
         </Txt>
       )}
       {trouble && (
-        <Txt variant="prose" tone={trouble === 'pending' || trouble === 'cancelled' ? 'text' : 'danger'} role="alert">
+        <Txt
+          variant="prose"
+          tone={trouble === 'pending' || trouble === 'cancelled' ? 'text' : 'danger'}
+          role="alert"
+        >
           {t(`pro.troubles.${trouble}`)}
         </Txt>
       )}

@@ -20,7 +20,9 @@ export function useStoreCall<Name extends string>() {
     const end = (trouble?: Trouble) => turn === latest.current && setState({ trouble });
     setState({ busy: name });
     const timer = setTimeout(end, PATIENCE, 'slow');
-    const trouble = await call().catch((error) => (error instanceof BillingError ? error.trouble : 'unreachable'));
+    const trouble = await call().catch((error) =>
+      error instanceof BillingError ? error.trouble : 'unreachable',
+    );
     clearTimeout(timer);
     end(trouble ?? undefined);
   }
