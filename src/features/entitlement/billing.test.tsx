@@ -48,13 +48,19 @@ describe.each(Object.entries(RIGS))('Billing on %s', (_name, rig) => {
 
   it('offers three plans with prices', async () => {
     const offers = await (await start()).getOffers();
-    expect(offers).toEqual(PRODUCT_TYPES.map((productType) => ({ productType, price: expect.stringMatching(/\d/) })));
+    expect(offers).toEqual(
+      PRODUCT_TYPES.map((productType) => ({ productType, price: expect.stringMatching(/\d/) })),
+    );
   });
 
   it.each(PRODUCT_TYPES)('acceptance 9: Purchase (%s)', async (productType) => {
     const billing = await start();
     expect(isAllowed('range:30d')).toBe(false);
-    expect(await billing.purchase(productType)).toMatchObject({ isPro: true, productType, verifiedAt: Date.now() });
+    expect(await billing.purchase(productType)).toMatchObject({
+      isPro: true,
+      productType,
+      verifiedAt: Date.now(),
+    });
     expect(isAllowed('range:30d')).toBe(true);
     expect((await start()).getEntitlement()).toMatchObject({ isPro: true, productType });
   });
@@ -85,13 +91,13 @@ describe.each(Object.entries(RIGS))('Billing on %s', (_name, rig) => {
     const billing = await start();
     await billing.purchase('yearly');
     rig.set({ outcome: 'fail' });
+    // A real store still answers from the device's own cache, so that is emptied too.
+    const { purchases } = store;
+    store.purchases = [];
     await pass(7 * DAY);
     await billing.verify();
     expect(isPro()).toBe(true);
 
-    // A real store still answers from the device's own cache, so that is emptied too.
-    const { purchases } = store;
-    store.purchases = [];
     await pass(1);
     await billing.verify();
     expect([isPro(), billing.getEntitlement().isPro]).toEqual([false, false]);
@@ -136,7 +142,10 @@ describe.each(Object.entries(RIGS))('Billing on %s', (_name, rig) => {
   it('does not let an old "nothing" undo a purchase', async () => {
     const storefront = rig.storefront();
     let answer!: (receipt: null) => void;
-    const billing = await launch(() => ({ ...storefront, owned: () => new Promise((resolve) => (answer = resolve)) }));
+    const billing = await launch(() => ({
+      ...storefront,
+      owned: () => new Promise((resolve) => (answer = resolve)),
+    }));
     const verifying = billing.verify();
     await billing.purchase('yearly');
     answer(null);
@@ -145,10 +154,13 @@ describe.each(Object.entries(RIGS))('Billing on %s', (_name, rig) => {
   });
 });
 
-it.each(['{', '{"format":1,"updatedAt":1,"value":{"isPro":"yes"}}'])('is free with a damaged cache: %s', async (text) => {
-  await AsyncStorage.setItem('entitlement', text);
-  expect((await launch()).getEntitlement().isPro).toBe(false);
-});
+it.each(['{', '{"format":1,"updatedAt":1,"value":{"isPro":"yes"}}'])(
+  'is free with a damaged cache: %s',
+  async (text) => {
+    await AsyncStorage.setItem('entitlement', text);
+    expect((await launch()).getEntitlement().isPro).toBe(false);
+  },
+);
 
 describe('on expo-iap', () => {
   it('shows the store’s own regular prices', async () => {
@@ -159,7 +171,7 @@ describe('on expo-iap', () => {
   it('finishes the transaction', async () => {
     await (await launch()).purchase('yearly');
     await pass(0);
-    expect([store.sold, store.unfinished.size]).toEqual([1, 0]);
+    expect([store.purchases.length, store.unfinished.size]).toEqual([1, 0]);
   });
 
   it('grants nothing for a pending purchase, and unlocks once it is approved', async () => {

@@ -19,7 +19,10 @@ import { search, type Entry } from './search';
 export function FaqScreen() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const entries = Object.entries(t('faq.entries', { returnObjects: true })).map(([id, entry]) => ({ id, ...entry }));
+  const entries = Object.entries(t('faq.entries', { returnObjects: true })).map(([id, entry]) => ({
+    id,
+    ...entry,
+  }));
   const found = search(entries, query);
 
   return (

@@ -12,7 +12,10 @@ import { SECOND } from '@/metrics/time';
 
 import { ProScreen } from './pro-screen';
 
-jest.mock('expo-iap/build/ExpoIapModule', () => require('@/features/entitlement/testing/fake-store').expoIapModule);
+jest.mock(
+  'expo-iap/build/ExpoIapModule',
+  () => require('@/features/entitlement/testing/fake-store').expoIapModule,
+);
 jest.mock('expo-router', () => ({
   router: { canGoBack: () => true, back: jest.fn(), push: jest.fn() },
   useIsFocused: () => true,

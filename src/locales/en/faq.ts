@@ -98,7 +98,8 @@ export const faq = {
   privacy: {
     title: 'Privacy',
     promise: 'Your data stays with you',
-    summary: 'The app has no account, no analytics, no advertising and no server. Its makers receive nothing from it.',
+    summary:
+      'The app has no account, no analytics, no advertising and no server. Its makers receive nothing from it.',
     sections: {
       stored: section(
         'On this device',

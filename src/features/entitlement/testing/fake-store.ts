@@ -10,8 +10,11 @@ type Purchase = ReturnType<typeof purchaseOf>;
 const isApple = () => Platform.OS === 'ios';
 const failure = (code: string) => Object.assign(new Error(code), { code });
 
+// Never reset: expo-iap drops a transaction whose id it has seen.
+let sold = 0;
+
 function purchaseOf(productId: Sku, purchaseState: string) {
-  const id = String((store.sold += 1));
+  const id = String((sold += 1));
   const days = { pro_monthly: 30, pro_yearly: 365, pro_lifetime: 0 }[productId];
   return {
     id,
@@ -34,7 +37,6 @@ const fresh = () => ({
   purchases: [] as Purchase[],
   unfinished: new Set<string>(),
   graceUntil: null as number | null,
-  sold: 0,
 });
 
 /** The store's side. With the outcome `fail` it is offline: only what the device has cached answers. */
@@ -132,7 +134,8 @@ export const nativeStore = {
   async getAvailableItems() {
     await local();
     return store.purchases.filter(
-      (purchase) => !('expirationDateIOS' in purchase) || (purchase.expirationDateIOS ?? Infinity) > Date.now(),
+      (purchase) =>
+        !('expirationDateIOS' in purchase) || (purchase.expirationDateIOS ?? Infinity) > Date.now(),
     );
   },
   getPendingTransactionsIOS: async () => store.purchases.filter(({ id }) => store.unfinished.has(id)),
@@ -149,7 +152,10 @@ export const nativeStore = {
   async acknowledgePurchaseAndroid(token: string) {
     await online();
     store.unfinished.delete(token);
-    Object.assign(store.purchases.find(({ id }) => id === token)!, { isAcknowledgedAndroid: true });
+    Object.assign(
+      store.purchases.find(({ id }) => id === token)!,
+      { isAcknowledgedAndroid: true },
+    );
   },
 };
 
