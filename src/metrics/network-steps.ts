@@ -1,4 +1,4 @@
-import type { Clock, Link, NetworkCounters } from './snapshot';
+import type { Clock, Link, LinkType, NetworkCounters } from './snapshot';
 
 /** The last time that a counter spoke. `atMs` is on the clock that runs from boot. */
 interface Mark {
@@ -10,6 +10,7 @@ interface Mark {
 interface LinkMarks {
   id: string;
   instance?: string;
+  type: LinkType;
   counted: boolean;
   present: boolean;
   rx: Mark;
@@ -39,8 +40,8 @@ export interface NetworkStep {
   baseline: NetworkBaseline;
   rebooted: boolean;
   links: { link: Link; rx: CounterStep; tx: CounterStep }[];
-  /** A counted interface went away or was recreated, taking its last bytes with it. */
-  lostLink: boolean;
+  /** The types of counted interfaces that went away or were recreated, taking their last bytes with them. */
+  lostLinks: LinkType[];
 }
 
 const WRAP = 2 ** 32;
@@ -77,13 +78,13 @@ export function stepNetwork(
   const known = new Map(rebooted ? [] : previous?.links.map((marks) => [marks.id, marks]));
   const zero: Mark = { bytes: 0, packets: 0, atMs: rebooted ? 0 : (previous?.clock.elapsedMs ?? 0) };
   const kept: LinkMarks[] = [];
-  let lostLink = false;
+  const lostLinks: LinkType[] = [];
 
   const links = interfaces.map((link) => {
     let before = known.get(link.id);
     known.delete(link.id);
     if (before?.instance && link.instance && before.instance !== link.instance) {
-      lostLink ||= before.counted && before.present;
+      if (before.counted && before.present) lostLinks.push(before.type);
       before = undefined;
     }
     const step = (from: Mark | undefined, to: Mark): CounterStep => {
@@ -97,7 +98,8 @@ export function stepNetwork(
     const tx = step(before?.tx, txMark);
     kept.push({
       id: link.id,
-      instance: link.instance,
+      instance: link.instance ?? before?.instance,
+      type: link.type,
       counted: link.counted,
       present: true,
       rx: before && rx.outcome === 'silent' ? before.rx : rxMark,
@@ -109,8 +111,8 @@ export function stepNetwork(
   // A counted interface may come back with its old counters. The others come and go by the hundred.
   for (const gone of known.values()) {
     if (!gone.counted) continue;
-    lostLink ||= gone.present;
+    if (gone.present) lostLinks.push(gone.type);
     kept.push({ ...gone, present: false });
   }
-  return { baseline: { clock, links: kept }, rebooted, links, lostLink };
+  return { baseline: { clock, links: kept }, rebooted, links, lostLinks };
 }

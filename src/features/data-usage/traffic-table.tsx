@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/ui/txt';
+import { RADII, SPACING } from '@/constants/theme';
+
+import { CONNECTIONS, type Coverage, type Totals } from './buckets';
+import { useConnectionColors } from './connection-colors';
+import { coverageName, formatBytes } from './usage-text';
+
+const COLUMNS = ['down', 'up', 'total'] as const;
+
+interface LineProps extends Record<(typeof COLUMNS)[number], string> {
+  coverage: Coverage;
+}
+
+function Line({ coverage, ...cells }: LineProps) {
+  const { t } = useTranslation();
+  const colors = useConnectionColors();
+  const name = coverageName(coverage);
+  return (
+    <View accessible role="group" aria-label={t('usage.line', { name, ...cells })} style={styles.line}>
+      <View style={styles.name}>
+        {coverage !== 'all' && <View style={[styles.dot, { backgroundColor: colors[coverage] }]} />}
+        <Txt variant="caption" style={styles.words}>
+          {name}
+        </Txt>
+      </View>
+      {COLUMNS.map((column) => (
+        <Txt key={column} variant="caption" tone={column === 'total' ? 'text' : 'quiet'} style={styles.cell}>
+          {cells[column]}
+        </Txt>
+      ))}
+    </View>
+  );
+}
+
+/** Down, up and total for each connection that carried anything. Its dots are the bars' legend. */
+export function TrafficTable({ totals }: { totals: Totals }) {
+  const { t } = useTranslation();
+  const used = CONNECTIONS.filter((connection) => totals[connection].total > 0);
+  const lines: Coverage[] = used.length === 1 ? used : [...used, 'all'];
+  return (
+    <View style={styles.table}>
+      <View aria-hidden style={styles.line}>
+        <View style={styles.name} />
+        {COLUMNS.map((column) => (
+          <Txt key={column} variant="caps" tone="quiet" style={styles.cell}>
+            {t(`usage.${column}`)}
+          </Txt>
+        ))}
+      </View>
+      {lines.map((coverage) => {
+        const { down, up, total, atLeast } = totals[coverage];
+        return (
+          <Line
+            key={coverage}
+            coverage={coverage}
+            down={formatBytes(down)}
+            up={formatBytes(up)}
+            total={formatBytes(total, atLeast && 'atLeast')}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flex: 1.1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: RADII.round },
+  cell: { flex: 1, textAlign: 'right' },
+});
