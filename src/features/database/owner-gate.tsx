@@ -1,5 +1,40 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/button';
+import { Txt } from '@/components/ui/txt';
+import { SPACING, useColors } from '@/constants/theme';
+
+import { askForDatabase } from './claim';
+import { useOwner } from './owner';
+
+/** Takes the app's place while another browser tab has the database. */
 export function OwnerGate({ children }: { children: ReactNode }) {
-  return children;
+  const { t } = useTranslation();
+  const colors = useColors();
+  if (!useOwner((owner) => owner.isElsewhere)) return children;
+  return (
+    <ScrollView role="main" style={{ backgroundColor: colors.page }} contentContainerStyle={styles.page}>
+      <Txt variant="largeTitle" role="heading">
+        {t('storage.elsewhere.title')}
+      </Txt>
+      <Txt variant="prose" tone="quiet">
+        {t('storage.elsewhere.body')}
+      </Txt>
+      <Button look="solid" label={t('storage.elsewhere.takeOver')} onPress={askForDatabase} />
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 440,
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+  },
+});

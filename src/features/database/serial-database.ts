@@ -1,13 +1,9 @@
 import type { Database, Sql } from './database';
+import { createQueue } from './queue';
 
 /** Runs one connection's calls in turn, so that no statement lands inside another caller's transaction. */
 export function serialDatabase(connection: Sql): Database {
-  let tail: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = tail.then(work);
-    tail = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createQueue();
   return {
     run: (statement, values) => inTurn(() => connection.run(statement, values)),
     all: (statement, values) => inTurn(() => connection.all(statement, values)),

@@ -1,19 +1,30 @@
 import initSqlJs from 'sql.js/dist/sql-asm.js';
 
+import { createTables, PAGE_SIZE } from '../schema';
 import { serialDatabase } from '../serial-database';
-import { USAGE_TABLES } from '../usage-tables';
 
-/** A real SQLite in memory, with the app's tables. */
-export async function memoryDatabase() {
-  const sqlite = new (await initSqlJs()).Database();
-  for (const table of USAGE_TABLES) sqlite.run(table);
-  return serialDatabase({
-    run: async (statement, values) => void sqlite.run(statement, values),
+/** A real SQLite in memory: a copy of the file `bytes`, or else an empty one. */
+export async function memorySqlite(bytes?: Uint8Array, init = initSqlJs) {
+  const sqlite = new (await init()).Database(bytes);
+  return {
+    run: async (statement, values) => void (values ? sqlite.run(statement, values) : sqlite.exec(statement)),
     async all(statement, values) {
       const [result] = sqlite.exec(statement, values);
       return (result?.values ?? []).map((row) =>
         Object.fromEntries(result.columns.map((name, index) => [name, row[index]])),
       );
     },
-  });
+    bytes: (): Uint8Array => sqlite.export(),
+  };
+}
+
+/** The same with the app's tables, and its calls run in turn. */
+export async function memoryDatabase(bytes?: Uint8Array, init = initSqlJs) {
+  const sqlite = await memorySqlite(bytes, init);
+  const database = serialDatabase(sqlite);
+  if (!bytes) {
+    await database.run(`PRAGMA page_size = ${PAGE_SIZE}`);
+    await createTables(database);
+  }
+  return { ...database, bytes: sqlite.bytes };
 }

@@ -1,3 +1,51 @@
+import { useHistory } from '@/features/history/history';
+import { HistoryStore } from '@/features/history/history-store';
+import { createRollupExchange, useRollupExchange } from '@/features/history/rollup-exchange';
+import { getPreferences, usePreferences } from '@/features/preferences/preferences';
+import { clearTrails, restoreTrails } from '@/features/sampling/live-update';
+import { sampler, type Tick } from '@/features/sampling/sampler';
+
 import type { Service } from '../service';
 
-export const historyService: Service = {};
+/** Sampling starts before the database is open. This many ticks wait for it. */
+const MOST_EARLY_TICKS = 120;
+
+let store: HistoryStore | undefined;
+let early: Tick[] = [];
+
+const announceChange = () => useHistory.setState(({ revision }) => ({ revision: revision + 1 }));
+
+export const historyService: Service = {
+  launch() {
+    sampler.onTick((tick) => {
+      if (store) store.record(tick);
+      else early = [...early.slice(1 - MOST_EARLY_TICKS), tick];
+    });
+    usePreferences.subscribe((now, before) => {
+      if (now.retentionDays === before.retentionDays) return;
+      store?.purgeSoon();
+      announceChange();
+    });
+  },
+  async attach(database) {
+    const opened = await HistoryStore.open(database, {
+      retentionDays: () => getPreferences().retentionDays,
+      onErase: clearTrails,
+      onChange: announceChange,
+    });
+    store = opened;
+    opened.catchUp(early);
+    early = [];
+    useHistory.setState({ history: opened });
+    useRollupExchange.setState({ exchange: createRollupExchange(opened) });
+    restoreTrails(await opened.trails());
+  },
+  resume: () => store?.purgeSoon(),
+  flush: () => store?.flush(),
+  detach() {
+    store?.stop();
+    store = undefined;
+    useHistory.setState({ history: null });
+    useRollupExchange.setState({ exchange: null });
+  },
+};

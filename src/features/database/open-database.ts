@@ -1,0 +1,96 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import { readRecord, writeRecord } from '@/features/preferences/stored-record';
+
+import type { Database, Sql } from './database';
+import { createTables, FORMAT, PAGE_SIZE } from './schema';
+import { serialDatabase } from './serial-database';
+import { useStorageTrouble, type SetAsideReason } from './storage-trouble';
+
+export interface OpenDatabase extends Database {
+  close(): Promise<void>;
+}
+
+/** Files cannot be renamed in a browser, so one is set aside by moving on to the next number. */
+const FILE_NUMBER_KEY = 'database/file-number';
+
+const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;
+  PRAGMA wal_autocheckpoint = 256; PRAGMA journal_size_limit = ${512 * PAGE_SIZE}`;
+
+/** A browser has no shared memory for the write-ahead log, which then needs the file to itself. */
+const LOCKING = Platform.OS === 'web' ? 'PRAGMA locking_mode = EXCLUSIVE' : 'PRAGMA busy_timeout = 5000';
+
+/** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB, and for a table that has gone. */
+const isDamage = (error: unknown) =>
+  /image is malformed|malformed database|not a database|no such table/.test(String(error));
+
+async function fileNumber(): Promise<number> {
+  const value = (await readRecord(FILE_NUMBER_KEY))?.value;
+  return typeof value === 'number' ? value : 1;
+}
+
+async function setAside(number: number, reason: SetAsideReason): Promise<void> {
+  await writeRecord(FILE_NUMBER_KEY, { updatedAt: Date.now(), value: number + 1 });
+  useStorageTrouble.setState({ setAside: reason });
+}
+
+function connect(file: SQLiteDatabase, onError: (error: unknown) => void): OpenDatabase {
+  const report = (error: unknown): never => {
+    onError(error);
+    throw error;
+  };
+  const connection: Sql = {
+    async run(statement, values) {
+      await (values ? file.runAsync(statement, [...values]) : file.execAsync(statement)).catch(report);
+    },
+    all: <Row>(statement: string, values: Parameters<Sql['all']>[1] = []) =>
+      file.getAllAsync<Row>(statement, [...values]).catch(report),
+  };
+  const database = serialDatabase(connection);
+  return {
+    ...database,
+    async close() {
+      // Waits for the calls ahead of it.
+      await database.run('SELECT 1').catch(() => {});
+      await file.closeAsync().catch(console.warn);
+    },
+  };
+}
+
+/** Readies a file for use, or says why it must be left alone. */
+async function prepare(database: Database): Promise<SetAsideReason | undefined> {
+  try {
+    await database.run(`${LOCKING}; PRAGMA page_size = ${PAGE_SIZE}`);
+    const [stored] = await database.all<{ user_version: number }>('PRAGMA user_version');
+    if (stored!.user_version > FORMAT) return 'newer';
+    await database.run(SETTINGS);
+    if (stored!.user_version < FORMAT) await createTables(database);
+  } catch (error) {
+    if (isDamage(error)) return 'damaged';
+    throw error;
+  }
+}
+
+/** `onDamage` is called once if the file later proves damaged. Opening again then starts a new one. */
+export async function openDatabase(onDamage: () => void): Promise<OpenDatabase> {
+  const first = await fileNumber();
+  for (let number = first; number <= first + 1; number++) {
+    let isInUse = false;
+    const database = connect(await openDatabaseAsync(`monitor-${number}.db`), (error) => {
+      if (!isInUse) return;
+      if (!isDamage(error)) return useStorageTrouble.setState({ saveFailed: true });
+      isInUse = false;
+      void setAside(number, 'damaged').then(onDamage);
+    });
+    try {
+      const reason = await prepare(database);
+      isInUse = reason === undefined;
+      if (!reason) return database;
+      await setAside(number, reason);
+    } finally {
+      if (!isInUse) await database.close();
+    }
+  }
+  throw new Error('No database file can be used.');
+}
