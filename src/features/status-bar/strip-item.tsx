@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Pressable, StyleSheet, type PressableStateCallbackType } from 'react-native';
+
+import { Sparkline } from '@/components/graphs/sparkline';
+import { Txt } from '@/components/ui/txt';
+import { SPACING, TARGET } from '@/constants/theme';
+import type { StatusItem } from '@/features/preferences/definitions';
+import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
+import { KINDS } from '@/metrics/kinds';
+
+import { hasGraph, type StatusComponent } from './components';
+import { ceilingOf, labelOf, pointsOf } from './status-view';
+import { useStatus, useStatusText } from './use-status';
+
+/** Room for each unit's longest text, so that neighbours stay put as digits change. */
+const TEXT_WIDTHS: Record<StatusComponent['unit'], number> = {
+  percent: 41,
+  celsius: 46,
+  hertz: 66,
+  memoryBytes: 64,
+  diskBytes: 60,
+  diskRate: 76,
+  networkBytes: 60,
+  networkRate: 76,
+  rpm: 72,
+  count: 38,
+  thermalState: 54,
+  pressureBand: 54,
+  chargeState: 90,
+  flag: 26,
+};
+const BITS_EXTRA = 10;
+const MOST_TEXT_SCALE = 1.5;
+
+interface Props {
+  component: StatusComponent;
+  display: StatusItem['display'];
+  fontScale: number;
+}
+
+export const StripItem = memo(function StripItem({ component, display, fontScale }: Props) {
+  const { key, kind, unit, icon: Icon } = component;
+  const { tones } = useKindLook(kind);
+  const isInBits = useUnitChoices().netUnit === 'bits' && unit === 'networkRate';
+  const label = useStatus(component, labelOf);
+  const text = useStatusText(component);
+  const minWidth = (TEXT_WIDTHS[unit] + (isInBits ? BITS_EXTRA : 0)) * Math.min(fontScale, MOST_TEXT_SCALE);
+  const isGraph = display === 'graph' && hasGraph(component);
+  const isBare = display === 'value';
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}, ${text}`}
+      testID={`strip-${key}`}
+      onPress={() => router.push(`/metric/${KINDS[kind].group}`)}
+      style={itemStyle}
+    >
+      {!isBare && !isGraph && <Icon size={16} color={tones.fill} />}
+      {isGraph ? (
+        <MiniGraph component={component} />
+      ) : (
+        <Txt
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          // With no icon, colour is what tells one number from the next.
+          style={isBare ? { minWidth, color: tones.shade, textAlign: 'center' } : { minWidth }}
+        >
+          {text}
+        </Txt>
+      )}
+    </Pressable>
+  );
+});
+
+function MiniGraph({ component }: Pick<Props, 'component'>) {
+  const { tones, graphType } = useKindLook(component.kind);
+  const points = useStatus(component, pointsOf);
+  const ceiling = ceilingOf(component);
+  return (
+    <Sparkline points={points} type={graphType} tones={tones} ceiling={ceiling} width={56} height={22} />
+  );
+}
+
+const itemStyle = ({ pressed }: PressableStateCallbackType) => [styles.item, pressed && styles.pressed];
+
+const styles = StyleSheet.create({
+  item: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 6,
+  },
+  pressed: { opacity: 0.5 },
+});
