@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import initSqlJs from 'sql.js';
 
 import { memoryDatabase } from '../../src/features/database/testing/memory-database';
 import { writeAways } from '../../src/features/history/away';
@@ -65,7 +64,7 @@ export interface HistoryShape {
 
 /** A database file with made-up history, written by the app's own code. */
 export async function historyFile({ shape = 'full', series = 15, now = Date.now() }: HistoryShape = {}) {
-  const database = await memoryDatabase(undefined, initSqlJs);
+  const database = await memoryDatabase();
   const list = seriesList(series);
   const tracks = (from: number, to: number, span: number) =>
     list.map((one, index) => ({

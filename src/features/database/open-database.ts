@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { readRecord, writeRecord } from '@/features/preferences/stored-record';
 
-import type { Database, Sql } from './database';
+import type { Database, Sql, SqlValue } from './database';
 import { createTables, FORMAT, PAGE_SIZE } from './schema';
 import { serialDatabase } from './serial-database';
 import { useStorageTrouble, type SetAsideReason } from './storage-trouble';
@@ -35,6 +35,16 @@ async function setAside(number: number, reason: SetAsideReason): Promise<void> {
   useStorageTrouble.setState({ setAside: reason });
 }
 
+/** expo-sqlite's own shorthands replace SQLite's error with that of the clean-up, which names no cause. */
+async function query<Row>(file: SQLiteDatabase, statement: string, values: readonly SqlValue[]) {
+  const prepared = await file.prepareAsync(statement);
+  try {
+    return await (await prepared.executeAsync<Row>([...values])).getAllAsync();
+  } finally {
+    await prepared.finalizeAsync().catch(() => {});
+  }
+}
+
 function connect(file: SQLiteDatabase, onError: (error: unknown) => void): OpenDatabase {
   const report = (error: unknown): never => {
     onError(error);
@@ -42,10 +52,10 @@ function connect(file: SQLiteDatabase, onError: (error: unknown) => void): OpenD
   };
   const connection: Sql = {
     async run(statement, values) {
-      await (values ? file.runAsync(statement, [...values]) : file.execAsync(statement)).catch(report);
+      await (values ? query(file, statement, values) : file.execAsync(statement)).catch(report);
     },
-    all: <Row>(statement: string, values: Parameters<Sql['all']>[1] = []) =>
-      file.getAllAsync<Row>(statement, [...values]).catch(report),
+    all: <Row>(statement: string, values: readonly SqlValue[] = []) =>
+      query<Row>(file, statement, values).catch(report),
   };
   const database = serialDatabase(connection);
   return {

@@ -1,11 +1,11 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import { createTables, PAGE_SIZE } from '../schema';
 import { serialDatabase } from '../serial-database';
 
 /** A real SQLite in memory: a copy of the file `bytes`, or else an empty one. */
-export async function memorySqlite(bytes?: Uint8Array, init = initSqlJs) {
-  const sqlite = new (await init()).Database(bytes);
+export async function memorySqlite(bytes?: Uint8Array) {
+  const sqlite = new (await initSqlJs()).Database(bytes);
   return {
     run: async (statement, values) => void (values ? sqlite.run(statement, values) : sqlite.exec(statement)),
     async all(statement, values) {
@@ -19,8 +19,8 @@ export async function memorySqlite(bytes?: Uint8Array, init = initSqlJs) {
 }
 
 /** The same with the app's tables, and its calls run in turn. */
-export async function memoryDatabase(bytes?: Uint8Array, init = initSqlJs) {
-  const sqlite = await memorySqlite(bytes, init);
+export async function memoryDatabase(bytes?: Uint8Array) {
+  const sqlite = await memorySqlite(bytes);
   const database = serialDatabase(sqlite);
   if (!bytes) {
     await database.run(`PRAGMA page_size = ${PAGE_SIZE}`);
