@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type SyncTrouble = 'unavailable' | 'full';
+import type { SyncTrouble } from './sync-store';
 
 export interface SyncedDevice {
   id: string;
