@@ -8,7 +8,12 @@ import { HOUR } from '@/metrics/time';
 const number = v.number();
 /** Hour of the day, last sample, span, time of the maximum, count, time covered, minimum, average, maximum. */
 const rowSchema = v.tuple([number, number, number, number, number, number, number, number, number]);
-const seriesSchema = v.tuple([v.picklist(METRIC_IDS), v.string(), v.nullable(v.string()), v.array(rowSchema)]);
+const seriesSchema = v.tuple([
+  v.picklist(METRIC_IDS),
+  v.string(),
+  v.nullable(v.string()),
+  v.array(rowSchema),
+]);
 const daySchema = v.pipe(v.string(), v.parseJson(), v.array(v.fallback(v.nullable(seriesSchema), null)));
 
 /** More digits than any screen shows. */
@@ -34,7 +39,17 @@ export function unpackDay(day: number, body: string): SeriesDay[] {
     const [metric, sourceId, label, rows] = series;
     const rollups = rows.map(([hourOfDay, last, span, peak, count, covered, min, value, max]) => {
       const hour = day * 24 + hourOfDay;
-      return { hour, at: hour * HOUR + last, span, maxAt: hour * HOUR + peak, count, covered, min, value, max };
+      return {
+        hour,
+        at: hour * HOUR + last,
+        span,
+        maxAt: hour * HOUR + peak,
+        count,
+        covered,
+        min,
+        value,
+        max,
+      };
     });
     return { metric, sourceId, label: label ?? undefined, rollups };
   });

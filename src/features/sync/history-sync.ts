@@ -1,5 +1,3 @@
-import { group, sum } from 'd3-array';
-
 import type { RollupExchange, SeriesDay } from '@/features/history/rollup-exchange';
 import { KIND_IDS } from '@/metrics/kinds';
 import { DAY, HOUR } from '@/metrics/time';
@@ -28,8 +26,8 @@ const sizeOf = ({ key, body }: SyncRecord) => key.length + body.length;
 
 function daysIn(held: HeldRecords): HeldDay[] {
   return [...held.values()].flatMap((record) => {
-    const match = DAY_KEY.exec(record.key);
-    return match ? { ...record, device: match[1], day: Number(match[2]) } : [];
+    const [, device, day] = DAY_KEY.exec(record.key) ?? [];
+    return device ? { ...record, device, day: Number(day) } : [];
   });
 }
 
@@ -59,7 +57,10 @@ export class HistorySync {
     const isNews = ({ key, body, updatedAt }: HeldDay) =>
       held.get(key)?.updatedAt !== updatedAt || held.get(key)?.body !== body;
     return {
-      writes: [...erasures, ...days.filter(isNews).map(({ key, updatedAt, body }) => ({ key, updatedAt, body }))],
+      writes: [
+        ...erasures,
+        ...days.filter(isNews).map(({ key, updatedAt, body }) => ({ key, updatedAt, body })),
+      ],
       removals: before.map(({ key }) => key).filter((key) => !keys.has(key)),
       isFull: this.isFull,
     };
@@ -69,7 +70,9 @@ export class HistorySync {
     const heldTime = (kind: string) => held.get(`erased/${kind}`)?.updatedAt ?? 0;
     // A time from a clock that is far ahead would erase what has yet to be recorded.
     const isPlausible = (time: number) => time <= Date.now() + HOUR;
-    const times = KIND_IDS.map((kind) => [kind, heldTime(kind)] as const).filter(([, time]) => isPlausible(time));
+    const times = KIND_IDS.map((kind) => [kind, heldTime(kind)] as const).filter(([, time]) =>
+      isPlausible(time),
+    );
     await this.exchange.applyErasedBefore(Object.fromEntries(times));
     return Object.entries(this.exchange.erasedBefore())
       .filter(([kind, time]) => time > heldTime(kind) && isPlausible(time))
@@ -87,16 +90,14 @@ export class HistorySync {
   private async read(days: HeldDay[]): Promise<HeldDay[]> {
     const erased = this.exchange.erasedBefore();
     const markOf = ({ updatedAt, body }: HeldDay) => `${updatedAt} ${body.length} ${JSON.stringify(erased)}`;
-    const news: { device: string; series: SeriesDay[] }[] = [];
+    const news = new Map<string, SeriesDay[]>();
     const kept = days.flatMap((held) => {
       if (this.seen.get(held.key) === markOf(held)) return held;
       const series = withoutErased(unpackDay(held.day, held.body), erased);
-      if (held.device !== this.device) news.push({ device: held.device, series });
+      if (held.device !== this.device) news.set(held.device, [...(news.get(held.device) ?? []), ...series]);
       return series.length > 0 ? { ...held, body: packDay(series) } : [];
     });
-    for (const [device, ofDevice] of group(news, ({ device }) => device)) {
-      await this.exchange.importDay(device, ofDevice.flatMap(({ series }) => series));
-    }
+    for (const [device, series] of news) await this.exchange.importDay(device, series);
     for (const held of kept) this.seen.set(held.key, markOf(held));
     return kept;
   }
@@ -118,7 +119,7 @@ export class HistorySync {
   private fit(days: HeldDay[]): HeldDay[] {
     const others = days.filter(({ device }) => device !== this.device);
     const own = days.filter(({ device }) => device === this.device).sort((a, b) => b.day - a.day);
-    let bytes = sum(others, sizeOf);
+    let bytes = others.reduce((total, held) => total + sizeOf(held), 0);
     const fitting = own.filter(
       (held, index) => (bytes += sizeOf(held)) <= ROOM.bytes && others.length + index < ROOM.keys,
     );

@@ -23,7 +23,8 @@ async function translatingErrors<Result>(work: () => Promise<Result>): Promise<R
     return await work();
   } catch (error) {
     if (error instanceof SyncError) throw error;
-    const isFull = error instanceof CloudStorageError && error.code === CloudStorageErrorCode.KV_QUOTA_EXCEEDED;
+    const isFull =
+      error instanceof CloudStorageError && error.code === CloudStorageErrorCode.KV_QUOTA_EXCEEDED;
     throw new SyncError(isFull ? 'full' : 'unavailable');
   }
 }
@@ -45,7 +46,10 @@ export function createICloudStore(): SyncStore {
 
   /** The library asks about iCloud Drive, which key-value storage can work without. News from iCloud settles it. */
   async function isSignedIn(): Promise<boolean> {
-    return (lastReason !== undefined && lastReason !== CloudKVChangeReason.AccountChange) || account.isCloudAvailable();
+    return (
+      (lastReason !== undefined && lastReason !== CloudKVChangeReason.AccountChange) ||
+      account.isCloudAvailable()
+    );
   }
 
   return {
@@ -54,7 +58,8 @@ export function createICloudStore(): SyncStore {
         if (isOverQuota) throw new SyncError('full');
         for (const { key, updatedAt, body } of records) {
           const held = recordOf(key, await storage.getItem(PREFIX + key));
-          if (!held || held.updatedAt <= updatedAt) await storage.setItem(PREFIX + key, `${updatedAt} ${body}`);
+          if (!held || held.updatedAt <= updatedAt)
+            await storage.setItem(PREFIX + key, `${updatedAt} ${body}`);
         }
         if (!(await isSignedIn())) throw new SyncError('unavailable');
       }),

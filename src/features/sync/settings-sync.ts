@@ -32,7 +32,8 @@ export const SYNCED_KEYS = PREFERENCE_KEYS.filter((key) => !LOCAL_KEYS.includes(
 const jsonSchema = v.pipe(v.string(), v.parseJson());
 
 type Entry = StatusItem | string;
-const namesAccessory = (entry: Entry) => (typeof entry === 'string' ? entry : entry.key).startsWith('btBattery:');
+const namesAccessory = (entry: Entry) =>
+  (typeof entry === 'string' ? entry : entry.key).startsWith('btBattery:');
 
 /** `shared` without its accessories, and with those of `own` in the places that they have there. */
 function withAccessoriesOf<One extends Entry>(shared: One[], own: One[] = []): One[] {
@@ -43,7 +44,8 @@ function withAccessoriesOf<One extends Entry>(shared: One[], own: One[] = []): O
 
 /** A value with this device's accessories in it, or with none if `own` is left out. */
 function adapted(key: PreferenceKey, value: unknown, own?: unknown): unknown {
-  if (key === 'statusBar') return withAccessoriesOf(value as StatusItem[], own as Preferences['statusBar'] | undefined);
+  if (key === 'statusBar')
+    return withAccessoriesOf(value as StatusItem[], own as Preferences['statusBar'] | undefined);
   if (!key.startsWith('widget.')) return value;
   const widget = value as WidgetConfig;
   return { ...widget, keys: withAccessoriesOf(widget.keys, (own as WidgetConfig | undefined)?.keys) };
@@ -65,7 +67,11 @@ export function mergeSettings(held: HeldRecords, settings: LocalSettings): SyncR
   return SYNCED_KEYS.flatMap((name) => {
     const key = `setting/${name}`;
     const stored = settings.get(name);
-    const ours = stored && { key, updatedAt: stored.updatedAt, body: JSON.stringify(adapted(name, stored.value)) };
+    const ours = stored && {
+      key,
+      updatedAt: stored.updatedAt,
+      body: JSON.stringify(adapted(name, stored.value)),
+    };
     const theirs = held.get(key);
     if (!theirs || (ours && isLater(ours, theirs))) return ours ?? [];
     if (ours && !isLater(theirs, ours)) return [];

@@ -43,7 +43,12 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
     fc.record({
       op: fc.constant('choose'),
       device,
-      choice: fc.constantFrom(['scheme', 'dark'], ['scheme', 'light'], ['netUnit', 'bits'], ['netUnit', 'bytes']),
+      choice: fc.constantFrom(
+        ['scheme', 'dark'],
+        ['scheme', 'light'],
+        ['netUnit', 'bits'],
+        ['netUnit', 'bytes'],
+      ),
     }),
     fc.record({ op: fc.constant('record'), device, metric, value: fc.nat(100) }),
     fc.record({ op: fc.constant('erase'), device, metric }),
@@ -69,7 +74,10 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
         const one = devices[device];
         if (op === 'choose') {
           one.choose(choice[0], choice[1], clockErrors[device]);
-          lastChoiceAt[choice[0]] = Math.max(lastChoiceAt[choice[0]] ?? 0, one.chosen.get(choice[0]).updatedAt);
+          lastChoiceAt[choice[0]] = Math.max(
+            lastChoiceAt[choice[0]] ?? 0,
+            one.chosen.get(choice[0]).updatedAt,
+          );
         } else if (op === 'record') {
           jest.setSystemTime(Date.now() + 2000);
           await one.record(metric, value);
@@ -96,7 +104,9 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
           if (times.every((at) => at <= erasedAt[metric])) expect(own).toBeNull();
           if (times.some((at) => at > erasedAt[metric] + 2 * HOUR)) expect(own).not.toBeNull();
           for (const other of devices.filter((other) => other !== one)) {
-            expect(await other.stats(metric, one.id)).toEqual(own && { ...own, avg: expect.closeTo(own.avg, 3) });
+            expect(await other.stats(metric, one.id)).toEqual(
+              own && { ...own, avg: expect.closeTo(own.avg, 3) },
+            );
           }
         }
         await one.sync();
@@ -110,15 +120,29 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
 it('loses nothing to damaged records', async () => {
   const junk = fc.oneof(fc.double(), fc.integer(), fc.constantFrom(0, 1, 23, 1000, null, '1'));
   const row = fc.array(junk, { minLength: 8, maxLength: 10 });
-  const series = fc.tuple(fc.constantFrom('cpu', 'diskUsed', '__proto__'), fc.string(), fc.constant(null), fc.array(row));
+  const series = fc.tuple(
+    fc.constantFrom('cpu', 'diskUsed', '__proto__'),
+    fc.string(),
+    fc.constant(null),
+    fc.array(row),
+  );
   const record = fc.record({
     key: fc.oneof(
-      fc.constantFrom(...SYNCED_KEYS.map((key) => `setting/${key}`), 'setting/retentionDays', 'setting/__proto__'),
+      fc.constantFrom(
+        ...SYNCED_KEYS.map((key) => `setting/${key}`),
+        'setting/retentionDays',
+        'setting/__proto__',
+      ),
       fc.constantFrom(`day/iPad-x/${TODAY}`, `day/iPad-x/999999`, 'day//1', 'erased/constructor'),
       fc.string(),
     ),
     updatedAt: fc.integer({ min: START + 1, max: 1e14 }),
-    body: fc.oneof(fc.string(), fc.json(), fc.array(series).map(JSON.stringify), fc.constant('{"color":"red"}')),
+    body: fc.oneof(
+      fc.string(),
+      fc.json(),
+      fc.array(series).map(JSON.stringify),
+      fc.constant('{"color":"red"}'),
+    ),
   });
   const cloud = memoryCloud();
   const device = await addDevice(cloud);

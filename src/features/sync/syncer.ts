@@ -29,11 +29,14 @@ export interface Syncer {
 
 /** An id is a model and a random part. The end of that tells two devices of one model apart. */
 function named(ids: readonly string[]): SyncedDevice[] {
-  const modelOf = (id: string) => id.split('-')[0];
+  const modelOf = (id: string) => id.slice(0, id.indexOf('-'));
   return [...ids].sort().map((id) => {
     const model = modelOf(id);
     const isAlone = ids.filter((other) => modelOf(other) === model).length === 1;
-    return { id, name: isAlone ? model : i18n.t('sync.deviceName', { model, tag: id.slice(-4).toUpperCase() }) };
+    return {
+      id,
+      name: isAlone ? model : i18n.t('sync.deviceName', { model, tag: id.slice(-4).toUpperCase() }),
+    };
   });
 }
 
@@ -54,7 +57,9 @@ export function createSyncer(openStore: () => SyncStore, model: string): Syncer 
         await runRound({ store, settings, history, withOwnDays });
         useSyncState.setState({ outcome: { syncedAt: Date.now() } });
       } catch (error) {
-        useSyncState.setState({ outcome: { trouble: error instanceof SyncError ? error.trouble : 'unavailable' } });
+        useSyncState.setState({
+          outcome: { trouble: error instanceof SyncError ? error.trouble : 'unavailable' },
+        });
       }
     });
   const flush = () => sync(true);
@@ -67,7 +72,10 @@ export function createSyncer(openStore: () => SyncStore, model: string): Syncer 
   }
 
   async function listDevices(): Promise<void> {
-    const ids = await useRollupExchange.getState().exchange?.devices().catch(() => undefined);
+    const ids = await useRollupExchange
+      .getState()
+      .exchange?.devices()
+      .catch(() => undefined);
     if (ids) useSyncState.setState({ devices: named(ids) });
   }
 

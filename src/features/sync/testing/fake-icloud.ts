@@ -27,7 +27,9 @@ export function fakeICloud() {
           else server.delete(key);
         }
         unsent.clear();
-        const news = [...new Set([...server.keys(), ...copy.keys()])].filter((key) => server.get(key) !== copy.get(key));
+        const news = [...new Set([...server.keys(), ...copy.keys()])].filter(
+          (key) => server.get(key) !== copy.get(key),
+        );
         copy.clear();
         server.forEach((value, key) => copy.set(key, value));
         if (news.length > 0) device.emit('server_change', news);

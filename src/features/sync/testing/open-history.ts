@@ -5,7 +5,11 @@ import type { MetricId } from '@/metrics/catalogue';
 import { DAY, SECOND } from '@/metrics/time';
 
 export async function openHistory(onChange = () => {}) {
-  const store = await HistoryStore.open(await memoryDatabase(), { retentionDays: () => 30, onErase() {}, onChange });
+  const store = await HistoryStore.open(await memoryDatabase(), {
+    retentionDays: () => 30,
+    onErase() {},
+    onChange,
+  });
   return {
     store,
     exchange: createRollupExchange(store),
