@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import type { Database } from '@/features/database/database';
+import { memoryDatabase } from '@/features/database/testing/memory-database';
 import type { RollupExchange, SeriesDay } from '@/features/history/rollup-exchange';
 import { parsePreference, type PreferenceKey } from '@/features/preferences/definitions';
 import type { StoredRecord } from '@/features/preferences/stored-record';
@@ -15,8 +17,12 @@ import { openHistory } from './testing/open-history';
 const START = Date.UTC(2027, 0, 20);
 const TODAY = START / DAY;
 
-async function addDevice(cloud: ReturnType<typeof memoryCloud>, standIn?: Partial<RollupExchange>) {
-  const local = await openHistory();
+async function addDevice(
+  cloud: ReturnType<typeof memoryCloud>,
+  standIn?: Partial<RollupExchange>,
+  database?: Database,
+) {
+  const local = await openHistory({ database });
   const chosen = new Map<PreferenceKey, StoredRecord>();
   const settings = { get: (key) => chosen.get(key), put: (key, record) => void chosen.set(key, record) };
   const history = new HistorySync({ ...local.exchange, ...standIn }, 'iPhone');
@@ -59,12 +65,13 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
     fc.record({ op: fc.constant('revert') }),
   );
   const clockErrors = [0, -DAY, 0];
+  const databases = await Promise.all(clockErrors.map(() => memoryDatabase()));
 
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
       jest.setSystemTime(START);
       const cloud = memoryCloud();
-      const devices = [await addDevice(cloud), await addDevice(cloud), await addDevice(cloud)];
+      const devices = await Promise.all(databases.map((database) => addDevice(cloud, {}, database)));
       const lastChoiceAt = {};
       const erasedAt = { cpu: 0, ram: 0 };
       const samples = [];
@@ -113,7 +120,6 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
       }
       expect([...cloud.records]).toEqual(settled);
     }),
-    { numRuns: 80 },
   );
 });
 

@@ -16,9 +16,8 @@ async function launchApp({ syncEnabled = true } = {}) {
   const { useSyncState } = require('./sync-state');
   await preferences.loadPreferences();
   syncService.launch();
-  const history = await openHistory(() =>
-    useHistory.setState({ revision: useHistory.getState().revision + 1 }),
-  );
+  const onChange = () => useHistory.setState({ revision: useHistory.getState().revision + 1 });
+  const history = await openHistory({ onChange });
   useRollupExchange.setState({ exchange: history.exchange });
   syncService.resume();
   if (syncEnabled) preferences.setPreference('syncEnabled', true);

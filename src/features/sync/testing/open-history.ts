@@ -4,8 +4,13 @@ import { createRollupExchange } from '@/features/history/rollup-exchange';
 import type { MetricId } from '@/metrics/catalogue';
 import { DAY, SECOND } from '@/metrics/time';
 
-export async function openHistory(onChange = () => {}) {
-  const store = await HistoryStore.open(await memoryDatabase(), {
+/** An empty history. A property test passes the same `database` again, since SQLite's memory is never freed. */
+export async function openHistory({ onChange = () => {}, database = undefined } = {}) {
+  database ??= await memoryDatabase();
+  for (const { name } of await database.all("SELECT name FROM sqlite_master WHERE type = 'table'")) {
+    await database.run(`DELETE FROM ${name}`);
+  }
+  const store = await HistoryStore.open(database, {
     retentionDays: () => 30,
     onErase() {},
     onChange,
