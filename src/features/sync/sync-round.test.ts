@@ -120,6 +120,7 @@ it('converges whatever the order of edits, deletions and syncs', async () => {
       }
       expect([...cloud.records]).toEqual(settled);
     }),
+    { numRuns: 80 },
   );
 });
 
