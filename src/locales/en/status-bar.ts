@@ -14,6 +14,7 @@ export const statusBar = {
     label: 'Show outside the app',
     note: 'Mirrors the status bar on the lock screen, where allowed.',
   },
+  dataUsage: 'Data usage',
   search: 'Search components',
   noMatch: { title: 'No component matches', body: 'Try a shorter word, such as “disk” or “today”.' },
   reorder: { label: 'Reorder {{name}}', position: '{{place}} of {{total}}' },

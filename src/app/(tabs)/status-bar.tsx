@@ -1,0 +1,1 @@
+export { StatusBarScreen as default } from '@/features/status-bar/status-bar-screen';

@@ -1,0 +1,137 @@
+import Search from 'lucide-react-native/icons/search';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Block } from '@/components/ui/block';
+import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
+import { ProBadge } from '@/components/ui/pro-badge';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { Txt } from '@/components/ui/txt';
+import { SPACING } from '@/constants/theme';
+import { useGate } from '@/features/entitlement/gate';
+import { usePreference } from '@/features/preferences/preferences';
+import { useKindLook } from '@/features/preferences/use-appearance';
+import { useLiveValue } from '@/features/sampling/live-store';
+import { KINDS } from '@/metrics/kinds';
+
+import { componentOf, COMPONENTS, PER_SOURCE, type StatusComponent } from './components';
+import { visibleItems } from './items';
+import { matches } from './library-search';
+import { labelOf, lackOf, lackText } from './status-view';
+import { useToggle } from './use-editor';
+import { useStatus, useStatusText } from './use-status';
+
+const GROUP_ORDER = [...new Set(COMPONENTS.map(({ kind }) => KINDS[kind].group))];
+
+export function Library() {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const [query, setQuery] = useState('');
+  const { toggle, refusedKey } = useToggle();
+  const stored = usePreference('statusBar');
+  const isUnlimited = useGate()('moreStatusItems');
+  const chosen = stored.map(({ key }) => key);
+  const visible = visibleItems(stored, isUnlimited).map(({ key }) => key);
+  const attached = useLiveValue(
+    useShallow(({ metrics }) =>
+      PER_SOURCE.flatMap((name) => metrics[name].sources.map(({ id }) => `${name}:${id}`)),
+    ),
+  );
+  // A chosen device stays listed while it is away, so that it can be switched off.
+  const found = [...new Set([...COMPONENTS.map(({ key }) => key), ...attached, ...chosen])]
+    .flatMap((key) => componentOf(key) ?? [])
+    .filter((component) => matches(component, query));
+
+  return (
+    // While searching, the page keeps its length, so the field does not jump as results go.
+    <View style={[styles.library, query !== '' && { minHeight: height }]}>
+      <Field
+        icon={Search}
+        label={t('statusBar.search')}
+        value={query}
+        onChangeText={setQuery}
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+      />
+      {found.length === 0 && (
+        <Notice title={t('statusBar.noMatch.title')} body={t('statusBar.noMatch.body')} />
+      )}
+      {GROUP_ORDER.map((group) => {
+        const components = found.filter(({ kind }) => KINDS[kind].group === group);
+        if (components.length === 0) return null;
+        return (
+          <Block key={group} label={t(`metrics.groups.${group}`)}>
+            {components.map((component) => {
+              const { key } = component;
+              const isOn = chosen.includes(key);
+              return (
+                <LibraryRow
+                  key={key}
+                  component={component}
+                  isOn={isOn}
+                  needsPro={isOn ? !visible.includes(key) : key === refusedKey && !isUnlimited}
+                  onToggle={toggle}
+                />
+              );
+            })}
+          </Block>
+        );
+      })}
+    </View>
+  );
+}
+
+interface RowProps {
+  component: StatusComponent;
+  isOn: boolean;
+  needsPro: boolean;
+  onToggle: (key: string, isOn: boolean) => void;
+}
+
+/** A dash is enough for a reading that is only late, and a note that came and went would shake the list. */
+function lastingLackOf(component: StatusComponent) {
+  const lack = lackOf(component);
+  return lack === 'waiting' || lack === 'noValue' ? undefined : lack;
+}
+
+const LibraryRow = memo(function LibraryRow({ component, isOn, needsPro, onToggle }: RowProps) {
+  const { t } = useTranslation();
+  const { tones } = useKindLook(component.kind);
+  const label = useStatus(component, labelOf);
+  const lack = useStatus(component, lastingLackOf);
+  const reason = lack && lackText(lack);
+  return (
+    <View style={lack && styles.dimmed}>
+      <SwitchRow
+        label={label}
+        note={isOn && needsPro ? t('statusBar.hidden') : reason}
+        icon={component.icon}
+        iconColor={lack ? undefined : tones.fill}
+        value={isOn}
+        onChange={(next) => onToggle(component.key, next)}
+        testID={`library-${component.key}`}
+      >
+        {needsPro ? <ProBadge /> : !lack && <LiveText component={component} />}
+      </SwitchRow>
+    </View>
+  );
+});
+
+function LiveText({ component }: Pick<RowProps, 'component'>) {
+  const text = useStatusText(component);
+  return (
+    <Txt tone="quiet" style={styles.value}>
+      {text}
+    </Txt>
+  );
+}
+
+const styles = StyleSheet.create({
+  library: { gap: SPACING.lg },
+  // As faint as the small print can be and keep a contrast of 4.5.
+  dimmed: { opacity: 0.8 },
+  value: { fontVariant: ['tabular-nums'] },
+});
