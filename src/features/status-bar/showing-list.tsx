@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Block } from '@/components/ui/block';
 import { Button } from '@/components/ui/button';
@@ -21,6 +22,7 @@ import { FREE_STATUS_ITEMS, useGate } from '@/features/entitlement/gate';
 import { DISPLAYS } from '@/features/preferences/definitions';
 import { usePreference } from '@/features/preferences/preferences';
 import { useKindLook } from '@/features/preferences/use-appearance';
+import { useLiveValue } from '@/features/sampling/live-store';
 
 import { hasGraph } from './components';
 import { chosenItems, visibleItems, withDefaults, withDisplay, withOrder, type ChosenItem } from './items';
@@ -37,6 +39,8 @@ export function ShowingList({ scrollRef }: { scrollRef: AnimatedRef<Animated.Scr
   const isUnlimited = useGate()('moreStatusItems');
   const items = chosenItems(stored);
   const count = visibleItems(stored, isUnlimited).length;
+  // A device's name arrives with its first reading, after the list has been drawn.
+  const names = useLiveValue(useShallow(() => items.map(({ component }) => labelOf(component))));
   const reorder = (order: ChosenItem[]) => {
     const keys = order.map(({ key }) => key);
     editItems((now) => withOrder(now, keys));
@@ -49,7 +53,7 @@ export function ShowingList({ scrollRef }: { scrollRef: AnimatedRef<Animated.Scr
         <ReorderList
           items={items}
           keyOf={({ key }) => key}
-          labelOf={({ component }) => labelOf(component)}
+          labelOf={(item) => names[items.indexOf(item)]!}
           renderItem={({ component, display }, index) => (
             <ItemRow component={component} display={display} isHidden={index >= count} />
           )}

@@ -12,6 +12,8 @@ import type { UnitChoices } from '@/metrics/units';
 import { componentOf, hasGraph, type Figure, type Lack, type StatusComponent } from './components';
 
 const NO_POINTS: readonly Point[] = [];
+// Looked up once, because labels are compared on every tick.
+const NAMES = i18n.t('statusBar.components', { returnObjects: true });
 
 function trailOf(component: StatusComponent) {
   if (!component.metric) return undefined;
@@ -36,9 +38,7 @@ function figureOf(component: StatusComponent): Figure {
 }
 
 export function labelOf(component: StatusComponent): string {
-  if (!component.metric || component.sourceId === undefined) {
-    return i18n.t(`statusBar.components.${component.name}`);
-  }
+  if (!component.metric || component.sourceId === undefined) return NAMES[component.name];
   const { metric, sourceId } = component;
   const { sources } = useLive.getState().metrics[metric];
   const index = sources.findIndex(({ id }) => id === sourceId);

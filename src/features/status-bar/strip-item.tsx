@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
-import { Pressable, StyleSheet, type PressableStateCallbackType } from 'react-native';
+import { Pressable, StyleSheet, View, type PressableStateCallbackType } from 'react-native';
 
 import { Sparkline } from '@/components/graphs/sparkline';
 import { Txt } from '@/components/ui/txt';
-import { SPACING, TARGET } from '@/constants/theme';
+import { SPACING, TARGET, useColors } from '@/constants/theme';
 import type { StatusItem } from '@/features/preferences/definitions';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
 import { KINDS } from '@/metrics/kinds';
@@ -30,6 +30,7 @@ const TEXT_WIDTHS: Record<StatusComponent['unit'], number> = {
   chargeState: 90,
   flag: 26,
 };
+const GRAPH = { width: 56, height: 24 };
 const BITS_EXTRA = 10;
 const MOST_TEXT_SCALE = 1.5;
 
@@ -77,9 +78,12 @@ export const StripItem = memo(function StripItem({ component, display, fontScale
 function MiniGraph({ component }: Pick<Props, 'component'>) {
   const { tones, graphType } = useKindLook(component.kind);
   const points = useStatus(component, pointsOf);
+  const { card } = useColors();
   const ceiling = ceilingOf(component);
   return (
-    <Sparkline points={points} type={graphType} tones={tones} ceiling={ceiling} width={56} height={22} />
+    <View style={[styles.well, { backgroundColor: card }]}>
+      <Sparkline points={points} type={graphType} tones={tones} ceiling={ceiling} height={GRAPH.height} />
+    </View>
   );
 }
 
@@ -95,5 +99,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: 6,
   },
+  // Shows a graph's extent while it has few points.
+  well: { ...GRAPH, borderRadius: SPACING.xs, overflow: 'hidden' },
   pressed: { opacity: 0.5 },
 });
