@@ -1,1 +1,1 @@
-export const graphs = {} as const;
+export const graphs = { noData: 'No data' } as const;

@@ -1,0 +1,171 @@
+import { max } from 'd3-array';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import type { NumberUnit, UnitChoices } from '@/metrics/units';
+
+import { valueAxis } from './axes';
+import { graphGesture, type GraphControls } from './graph-controls';
+import { markAt, middleOf, overlapOf, stopAt, type Gap, type Line, type Stop } from './marks';
+import { CursorDot, CursorRule } from './plot-cursor';
+import { GapShades, TIME_AXIS_HEIGHT, TimeGuides, ValueGuides, type Zone } from './plot-guides';
+import { PLOT_HEIGHT, PlotLines, plotY } from './plot-lines';
+import { lengthOf, panWindow, zoomWindow, type TimeWindow } from './time-window';
+import { useDesktopInput } from './use-desktop-input';
+import { usePlotMotion } from './use-plot-motion';
+
+interface Props {
+  /** One line, or two that mirror each other. */
+  lines: readonly Line[];
+  gaps: readonly Gap[];
+  stops: readonly Stop[];
+  zones?: Zone[];
+  unit: NumberUnit;
+  choices: UnitChoices;
+  view: TimeWindow;
+  /** How far it zooms in, in milliseconds. */
+  shortest: number;
+  isZoomed: boolean;
+  isLive: boolean;
+  /** Changes when the graph shows something else. */
+  subject: string;
+  cursor: Stop | undefined;
+  /** What a screen reader says of the whole, and of the cursor. */
+  summary: string;
+  cursorText: string | undefined;
+  onPick(at: number): void;
+  onHover(at: number | null): void;
+  onMove(change: (view: TimeWindow) => TimeWindow): void;
+  onReset(): void;
+}
+
+/** How many pixels from a lone dot still count as on it. */
+const REACH = 3;
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function HistoryGraph(props: Props) {
+  const { lines, gaps, stops, zones, unit, choices, view, shortest, isZoomed, isLive, cursor } = props;
+  const { subject, summary, cursorText, onPick, onHover, onMove, onReset } = props;
+  const surface = useRef<View>(null);
+  const [fullWidth, setFullWidth] = useState(0);
+  const width = Math.max(1, fullWidth - (unit === 'percent' || unit === 'celsius' ? 38 : 58));
+  const msPerPixel = lengthOf(view) / width;
+  const index = cursor ? stops.indexOf(cursor) : -1;
+
+  const shareAt = (x: number) => Math.min(1, Math.max(0, x / width));
+  const timeAt = (x: number) => {
+    const stop = stopAt(stops, view.from + shareAt(x) * lengthOf(view), REACH * msPerPixel);
+    return stop ? middleOf(stop, view) : view.to;
+  };
+  const cursorX = cursor && (middleOf(cursor, view) - view.from) / msPerPixel;
+
+  const controls: GraphControls = {
+    isZoomed,
+    pick: (x) => onPick(timeAt(x)),
+    hover: (x) => onHover(x === null ? null : timeAt(x)),
+    zoom: (factor, x = cursorX ?? width) => onMove((now) => zoomWindow(now, factor, shareAt(x), shortest)),
+    pan: (pixels) => onMove((now) => panWindow(now, pixels / width)),
+    reset: onReset,
+    step(count) {
+      const wanted = (index < 0 ? stops.length : index) + count;
+      const stop = stops[Math.min(stops.length - 1, Math.max(0, wanted))];
+      if (stop) onPick(middleOf(stop, view));
+      if (isZoomed && stop === cursor) onMove((now) => panWindow(now, Math.sign(count) / 4));
+    },
+  };
+  useDesktopInput(surface, controls);
+
+  return (
+    <GestureDetector gesture={graphGesture(controls)} touchAction="pan-y">
+      <View
+        ref={surface}
+        testID="graph"
+        accessible
+        tabIndex={0}
+        role="slider"
+        aria-label={summary}
+        aria-valuemin={0}
+        aria-valuemax={stops.length}
+        aria-valuenow={index < 0 ? stops.length : index + 1}
+        aria-valuetext={cursorText}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={(event) =>
+          controls.step(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+        onLayout={(event) => setFullWidth(event.nativeEvent.layout.width)}
+        style={styles.surface}
+      >
+        {fullWidth > 0 && (
+          <Plot
+            {...{ lines, gaps, zones, unit, choices, view, subject, width, cursor, cursorX }}
+            glides={isLive && !isZoomed}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+type Drawn = 'lines' | 'gaps' | 'zones' | 'unit' | 'choices' | 'view' | 'subject' | 'cursor';
+
+interface PlotProps extends Pick<Props, Drawn> {
+  width: number;
+  cursorX: number | undefined;
+  glides: boolean;
+}
+
+/** A hook of its own, so that a moving cursor keeps the same axis and redraws no line. */
+function useValueAxis(lines: readonly Line[], unit: NumberUnit, choices: UnitChoices) {
+  const [first = 0, second] = lines.map((line) => max(line.marks, (mark) => mark.max) ?? 0);
+  return useMemo(
+    () => valueAxis(second === undefined ? [first] : [first, second], unit, choices),
+    [first, second, unit, choices],
+  );
+}
+
+function Plot({
+  lines,
+  gaps,
+  zones,
+  unit,
+  choices,
+  view,
+  subject,
+  width,
+  cursor,
+  cursorX,
+  glides,
+}: PlotProps) {
+  const axis = useValueAxis(lines, unit, choices);
+  const motion = usePlotMotion(subject, glides ? view : undefined, width);
+  return (
+    <View aria-hidden style={styles.layers}>
+      <ValueGuides axis={axis} zones={zones} width={width} />
+      <View style={[styles.clip, { width }]}>
+        <Animated.View style={motion}>
+          <GapShades gaps={gaps} view={view} width={width} />
+          <PlotLines lines={lines} view={view} axis={axis} width={width} />
+        </Animated.View>
+      </View>
+      <TimeGuides view={view} width={width} />
+      {cursor && cursorX !== undefined && overlapOf(cursor, view) > 0 && (
+        <>
+          <CursorRule x={cursorX} />
+          {lines.map(({ marks, tones }, line) => {
+            const mark = markAt(marks, cursor);
+            const y = mark && plotY(axis.shareOf(mark.value, line));
+            return y !== undefined && <CursorDot key={line} x={cursorX} y={y} color={tones.fill} />;
+          })}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { height: PLOT_HEIGHT + TIME_AXIS_HEIGHT },
+  layers: { flex: 1, pointerEvents: 'none' },
+  clip: { height: PLOT_HEIGHT, overflow: 'hidden' },
+});

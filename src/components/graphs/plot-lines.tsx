@@ -1,0 +1,39 @@
+import Svg, { G, Path } from 'react-native-svg';
+
+import type { ValueAxis } from './axes';
+import { linePaths } from './line-paths';
+import type { Line } from './marks';
+import type { TimeWindow } from './time-window';
+
+export const PLOT_HEIGHT = 196;
+/** Keeps a stroke at either end of the scale whole. */
+export const PLOT_INSET = 8;
+
+export const plotY = (share: number): number => PLOT_INSET + share * (PLOT_HEIGHT - 2 * PLOT_INSET);
+
+interface Props {
+  lines: readonly Line[];
+  view: TimeWindow;
+  axis: ValueAxis;
+  width: number;
+}
+
+export function PlotLines({ lines, view, axis, width }: Props) {
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      {lines.map((line, index) => {
+        const yOf = (value: number) => plotY(axis.shareOf(value, index));
+        const { band, fill, stroke, dots } = linePaths(line, { view, width, zeroY: plotY(axis.zero), yOf });
+        const color = line.tones.fill;
+        return (
+          <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <Path d={band} fill={line.tones.tint} stroke={color} strokeOpacity={0.3} strokeWidth={0.75} />
+            <Path d={fill} fill={color} fillOpacity={line.type === 'bar' ? 1 : 0.16} />
+            <Path testID="graph-line" d={stroke} stroke={color} strokeWidth={2} />
+            <Path testID="graph-dots" d={dots} stroke={color} strokeWidth={5} />
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}

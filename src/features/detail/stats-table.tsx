@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Txt } from '@/components/ui/txt';
+import { SPACING } from '@/constants/theme';
+import type { Summary } from '@/features/history/history';
+import { useUnitChoices } from '@/features/preferences/use-appearance';
+
+import type { Plotted } from './use-recording';
+import { lineName, valueText } from './wording';
+
+const STATS = ['min', 'avg', 'max'] as const;
+const ALIGN = { min: 'flex-start', avg: 'center', max: 'flex-end' } as const;
+
+export function StatsTable({ series, summaries }: { series: Plotted; summaries: Summary[] | undefined }) {
+  const { t } = useTranslation();
+  const choices = useUnitChoices();
+  const isPaired = series.length > 1;
+  return series.map(({ metric }, index) => (
+    <View key={metric} style={styles.row}>
+      {STATS.map((stat) => (
+        <View key={stat} accessible style={[styles.cell, { alignItems: ALIGN[stat] }]}>
+          <Txt variant="caps" tone="quiet">
+            {isPaired
+              ? t('detail.statOf', { name: lineName(metric), stat: t(`detail.stats.${stat}`) })
+              : t(`detail.stats.${stat}`)}
+          </Txt>
+          <Txt variant={isPaired ? 'strong' : 'heading'} testID={`stat-${stat}${index ? `-${metric}` : ''}`}>
+            {valueText(metric, summaries?.[index]?.stats?.[stat] ?? 'noValue', choices)}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  cell: { flexGrow: 1 },
+});

@@ -1,0 +1,99 @@
+import { min } from 'd3-array';
+import { useMemo, useState } from 'react';
+
+import { findGaps, stopAt, stopsOf, type Line } from '@/components/graphs/marks';
+import { fitWindow } from '@/components/graphs/time-window';
+import type { Period } from '@/features/history/history';
+import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
+import { METRICS } from '@/metrics/catalogue';
+import { SECOND } from '@/metrics/time';
+
+import type { Scope } from './scope';
+import { useIntervalOf, useRecording, type Plotted, type Recording } from './use-recording';
+import { awayNote } from './wording';
+
+/** Where the owner is looking. It belongs to one subject, and another starts afresh. */
+interface Place {
+  subject: string;
+  zoom: Period | null;
+  picked: number | null;
+}
+
+const SHORTEST_VIEW = 10 * SECOND;
+
+/** What is drawn. It stays the same object while only the cursor moves. */
+function useDrawing(series: Plotted, recording: Recording | undefined) {
+  const choices = useUnitChoices();
+  const { tones, graphType } = useKindLook(METRICS[series[0].metric].kind);
+  const mirroredKind = METRICS[(series[1] ?? series[0]).metric].kind;
+  const { tones: mirroredTones, graphType: mirroredType } = useKindLook(mirroredKind);
+  const dueMs = 2 * useIntervalOf(series[0]) + SECOND;
+
+  return useMemo(() => {
+    const lines: Line[] = (recording?.summaries ?? []).map(({ buckets }, index) =>
+      index === 0
+        ? { marks: buckets, type: graphType, tones }
+        : { marks: buckets, type: mirroredType, tones: mirroredTones },
+    );
+    const gaps = recording
+      ? findGaps(lines, recording.period, dueMs).map((gap) => ({
+          ...gap,
+          note: awayNote(gap, recording.aways, choices),
+        }))
+      : [];
+    // Zooming stops at one mark: an old hour has nothing finer inside it.
+    const finest = min(lines[0]?.marks ?? [], (mark) => mark.span) ?? 0;
+    return { lines, gaps, stops: stopsOf(lines, gaps), shortest: Math.max(SHORTEST_VIEW, finest) };
+  }, [recording, choices, tones, graphType, mirroredTones, mirroredType, dueMs]);
+}
+
+/** A graph's data with its zoom and cursor. */
+export function useExplorer(series: Plotted, { range: { value: range }, deviceId }: Scope) {
+  const subject = JSON.stringify([series, range, deviceId]);
+  const fresh: Place = { subject, zoom: null, picked: null };
+  const [place, setPlace] = useState(fresh);
+  const [hovered, setHovered] = useState<number | null>(null);
+  if (place.subject !== subject) setPlace(fresh);
+
+  const { zoom, picked } = place;
+  const request = useMemo(
+    () => ({ series, range, deviceId, subject, zoom }),
+    [series, range, deviceId, subject, zoom],
+  );
+  const { recording, hasFailed } = useRecording(request);
+  const drawing = useDrawing(series, recording);
+  const bounds = recording?.bounds;
+  const view = useMemo(() => bounds && ((zoom && fitWindow(zoom, bounds)) ?? bounds), [zoom, bounds]);
+
+  const at = hovered ?? picked;
+  const isInView = at !== null && view !== undefined && at >= view.from && at <= view.to;
+  const cursor = isInView ? stopAt(drawing.stops, at) : undefined;
+  const isOnPeak = recording?.summaries.some(({ peaks }) => peaks.some((peak) => peak.at === at));
+
+  return {
+    subject,
+    recording,
+    hasFailed,
+    drawing,
+    view,
+    isLive: range === 'live',
+    isZoomed: zoom !== null,
+    cursor,
+    /** The instant that the other metrics are asked about: the highest one under the cursor. */
+    instant: isInView && isOnPeak ? at : cursor?.mark?.maxAt,
+    hover: setHovered,
+    pick(time: number | null) {
+      setHovered(null);
+      setPlace((now) => ({ ...now, picked: time }));
+    },
+    move(change: (view: Period) => Period) {
+      if (bounds) setPlace((now) => ({ ...now, zoom: fitWindow(change(now.zoom ?? bounds), bounds) }));
+    },
+    reset() {
+      setHovered(null);
+      setPlace(fresh);
+    },
+  };
+}
+
+export type Explorer = ReturnType<typeof useExplorer>;
