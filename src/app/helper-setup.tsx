@@ -1,0 +1,1 @@
+export { HelperSetupScreen as default } from '@/features/settings/helper-setup-screen';

@@ -1,0 +1,1 @@
+export { MetricSettingsScreen as default } from '@/features/settings/metric/metric-settings-screen';
