@@ -52,7 +52,7 @@ export class UsageCounter {
 
   async attach(database: Database): Promise<void> {
     const ledger = await database.transaction(readLedger);
-    if (this.early && !ledger.state.baseline) countReading(ledger, this.early, false);
+    if (this.early && ledger.revision === 0) countReading(ledger, this.early, false);
     this.early = undefined;
     this.database = database;
     this.ledger = ledger;
