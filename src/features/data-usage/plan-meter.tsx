@@ -9,7 +9,14 @@ import { formatNumber, formatTime } from '@/locales/format';
 import { WARNING_PERCENT, type PlanStatus } from './plan-status';
 import { formatBytes } from './usage-text';
 
-function Figure({ label, value, testID }: { label: string; value: string; testID: string }) {
+interface FigureProps {
+  label: string;
+  value: string;
+  note?: string;
+  testID: string;
+}
+
+function Figure({ label, value, note, testID }: FigureProps) {
   return (
     <View accessible>
       <Txt variant="caps" tone="quiet">
@@ -18,6 +25,11 @@ function Figure({ label, value, testID }: { label: string; value: string; testID
       <Txt variant="heading" testID={testID}>
         {value}
       </Txt>
+      {note ? (
+        <Txt variant="caption" tone="quiet">
+          {note}
+        </Txt>
+      ) : null}
     </View>
   );
 }
@@ -34,7 +46,7 @@ export function PlanMeter({ status, since }: { status: PlanStatus; since: number
   const date = formatTime(status.endsAt, 'day');
   const color = percent >= WARNING_PERCENT ? colors.danger : colors.accent;
   const filled = Math.min(100, percent);
-  const bound = atLeast && status.left > 0 && 'atMost';
+  const bound = atLeast && status.left > 0 ? t('usage.atMost') : undefined;
 
   return (
     <View style={[styles.meter, { borderColor: withAlpha(colors.text, 0.12) }]}>
@@ -64,10 +76,16 @@ export function PlanMeter({ status, since }: { status: PlanStatus; since: number
           : t('usage.plan.forecast', { date, amount: formatBytes(forecast, atLeast && 'atLeast') })}
       </Txt>
       <View style={styles.row}>
-        <Figure label={t('usage.plan.left')} value={formatBytes(status.left, bound)} testID="plan-left" />
+        <Figure
+          label={t('usage.plan.left')}
+          value={formatBytes(status.left)}
+          note={bound}
+          testID="plan-left"
+        />
         <Figure
           label={t('usage.plan.perDay')}
-          value={formatBytes(status.perDay, bound)}
+          value={formatBytes(status.perDay)}
+          note={bound}
           testID="plan-per-day"
         />
         <Figure

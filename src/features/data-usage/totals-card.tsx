@@ -10,6 +10,7 @@ import { usePreference } from '@/features/preferences/preferences';
 import { formatTime } from '@/locales/format';
 
 import type { Totals } from './buckets';
+import { dayOf } from './calendar';
 import { PlanMeter } from './plan-meter';
 import { PlanSheet } from './plan-sheet';
 import type { UsageSummary } from './usage-store';
@@ -36,7 +37,7 @@ function Total({ period, totals }: { period: 'today' | 'month'; totals?: Totals 
       </Txt>
       {totals?.estimated && (
         <Txt variant="caption" tone="quiet">
-          {t('common.estimate')}
+          {t('usage.estimated')}
         </Txt>
       )}
     </View>
@@ -49,9 +50,10 @@ export function TotalsCard({ summary, note }: { summary?: UsageSummary; note?: s
   const plan = usePreference('plan');
   const [isEditing, setEditing] = useState(false);
   const notes = summary && [
-    t('usage.since', { time: formatTime(summary.since, 'dayAndTime') }),
+    t('usage.since', {
+      time: formatTime(summary.since, dayOf(summary.since) < summary.day ? 'date' : 'dayAndTime'),
+    }),
     summary.month.all.atLeast && t('usage.whyShort'),
-    summary.today.estimated && t('usage.whyEstimated'),
   ];
   return (
     <Card look="highlighted">

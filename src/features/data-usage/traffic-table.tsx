@@ -12,14 +12,21 @@ const COLUMNS = ['down', 'up', 'total'] as const;
 
 interface LineProps extends Record<(typeof COLUMNS)[number], string> {
   coverage: Coverage;
+  /** The total in words, where the cell has room only for a sign. */
+  spokenTotal: string;
 }
 
-function Line({ coverage, ...cells }: LineProps) {
+function Line({ coverage, spokenTotal, ...cells }: LineProps) {
   const { t } = useTranslation();
   const colors = useConnectionColors();
   const name = coverageName(coverage);
   return (
-    <View accessible role="group" aria-label={t('usage.line', { name, ...cells })} style={styles.line}>
+    <View
+      accessible
+      role="group"
+      aria-label={t('usage.line', { name, ...cells, total: spokenTotal })}
+      style={styles.line}
+    >
       <View style={styles.name}>
         {coverage !== 'all' && <View style={[styles.dot, { backgroundColor: colors[coverage] }]} />}
         <Txt variant="caption" style={styles.words}>
@@ -58,7 +65,8 @@ export function TrafficTable({ totals }: { totals: Totals }) {
             coverage={coverage}
             down={formatBytes(down)}
             up={formatBytes(up)}
-            total={formatBytes(total, atLeast && 'atLeast')}
+            total={formatBytes(total, atLeast && 'atLeastSign')}
+            spokenTotal={formatBytes(total, atLeast && 'atLeast')}
           />
         );
       })}

@@ -87,6 +87,10 @@ test('a plan takes typed amounts, refuses nonsense, and warns at 80 % and 100 %'
   await press('plan-save');
   expect(getPreferences().plan).toEqual({ allowanceBytes: 1.5e9, cycleDay: 15, connection: 'cellular' });
   expect(screen.getByTestId('plan-left')).toHaveTextContent('1 GB');
+  expect(screen.queryByText('at most')).toBeNull();
+  device.reboot();
+  await move('cell0', 0);
+  expect(screen.getAllByText('at most')).toHaveLength(2);
   await move('cell0', 700e6 - 1);
   expect(screen.queryByTestId('plan-notice')).toBeNull();
   await move('cell0', 1);

@@ -13,7 +13,7 @@ export function showBytes(bytes: Reading): Shown {
 }
 
 /** `bound` names the words for a figure that is not exact. */
-export function formatBytes(bytes: number, bound?: false | 'atLeast' | 'atMost'): string {
+export function formatBytes(bytes: number, bound?: false | 'atLeast' | 'atLeastSign'): string {
   const amount = formatReading(bytes, 'networkBytes', UNITS);
   return bound ? i18n.t(`usage.${bound}`, { amount }) : amount;
 }

@@ -1,5 +1,6 @@
 export const usage = {
   title: 'Data usage',
+  estimated: 'estimate',
   today: 'Today',
   month: 'This month',
   down: 'Down',
@@ -8,11 +9,11 @@ export const usage = {
   all: 'All',
   atLeastPrefix: 'at least ',
   atLeast: 'at least {{amount}}',
-  atMost: 'at most {{amount}}',
+  atMost: 'at most',
+  atLeastSign: '≥\u00a0{{amount}}',
   line: '{{name}}: {{down}} down, {{up}} up, {{total}} in all',
   since: 'Counting since {{time}}.',
-  whyShort: 'A counter restarted or went unread for a while, so some traffic may be missing.',
-  whyEstimated: 'Some traffic could not be timed exactly and was shared out, so this is an estimate.',
+  whyShort: 'Some traffic may have gone uncounted, as before a restart.',
   saveFailed: 'Usage could not be saved. It is still being counted; free some storage to keep it.',
   absent: {
     waiting: 'Counting starts with the first network reading.',
