@@ -1,1 +1,2 @@
 import 'expo-router/entry';
+import './features/startup/background-task';

@@ -1,1 +1,25 @@
-export const widgets = {} as const;
+export const widgets = {
+  title: 'Widgets',
+  asOf: 'As of {{time}}',
+  channel: 'Status bar',
+  sizes: { small: 'Small', medium: 'Medium', large: 'Large' },
+  contents: { small: 'One metric', medium: 'Four metrics', large: 'History' },
+  heading: '{{size}} · {{contents}}',
+  periods: { live: 'Latest samples', '1h': 'Last hour', '24h': 'Last 24 hours' },
+  stats: { min: 'Min', avg: 'Avg', max: 'Max' },
+  locked: { label: 'Needs Pro', text: 'Tap to unlock this widget.' },
+  unlock: 'Unlock with Pro',
+  unlockNamed: 'Unlock with Pro: {{size}} widget',
+  metrics: { small: 'Metric', medium: 'Metrics', large: 'Metric' },
+  rangeOf: 'Range of the {{size}} widget',
+  follows: 'Follows the status bar',
+  follow: 'Follow the status bar',
+  pickFour: 'Choose up to four. They appear in the order that you choose them.',
+  howTo: {
+    title: 'Add a widget',
+    ios: 'Touch and hold the Home Screen, tap Edit, then Add Widget, and choose Activity Monitor.',
+    android: 'Touch and hold the home screen, tap Widgets, and drag one from Activity Monitor.',
+    web: 'A browser can only preview widgets. Add them from the home screen of a phone that has the app.',
+    timing: 'Widgets are redrawn when you leave the app, and in the background when the phone allows it.',
+  },
+} as const;

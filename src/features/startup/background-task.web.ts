@@ -1,0 +1,2 @@
+// A browser has no widgets, and runs nothing for a closed tab.
+export {};
