@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { billingService } from '@/features/startup/services/billing';
 import { DAY, SECOND } from '@/metrics/time';
 
 import { openBilling } from './billing';
@@ -166,6 +167,19 @@ describe('on expo-iap', () => {
   it('shows the store’s own regular prices', async () => {
     const offers = await (await launch()).getOffers();
     expect(offers.map(({ price }) => price)).toEqual(['1,99 €', '9,99 €', '24,99 €']);
+  });
+
+  it('launches without the store, and keeps Pro on background refreshes alone', async () => {
+    await (await launch()).purchase('lifetime');
+    quitApp();
+    useEntitlement.setState(NEVER_VERIFIED);
+    store.delayMs = 20 * SECOND;
+    await billingService.launch();
+    expect(isPro()).toBe(true);
+    await pass(2 * DAY);
+    billingService.flush();
+    await pass(0);
+    expect(useEntitlement.getState().verifiedAt).toBe(Date.now());
   });
 
   it('finishes the transaction', async () => {

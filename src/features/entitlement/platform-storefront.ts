@@ -1,7 +1,7 @@
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { PRODUCT_TYPES, type ProductType } from './entitlement';
+import { PRODUCT_TYPES, useEntitlement, type ProductType } from './entitlement';
 import { BillingError, type Receipt, type Storefront } from './storefront';
 import { bestReceipt, PRODUCT_IDS, receiptOf, SUBSCRIPTION_TYPES, troubleOf } from './store-purchases';
 
@@ -10,6 +10,7 @@ export function createPlatformStorefront(): Storefront {
   const isApple = Platform.OS === 'ios';
   let connection: Promise<void> | undefined;
   let isListening = false;
+  let hasReloaded = false;
   let onChange: (() => void) | undefined;
   let awaited: { id: string; resolve(receipt: Receipt): void; reject(error: unknown): void } | undefined;
 
@@ -46,7 +47,9 @@ export function createPlatformStorefront(): Storefront {
     const purchases = await iap.getAvailablePurchases();
     const unfinished = isApple ? await iap.getPendingTransactionsIOS() : purchases;
     await Promise.all(unfinished.map(finish));
-    return bestReceipt(purchases) ?? (isApple ? inBillingGrace() : null);
+    // Asking about grace uses the network, so someone who never bought anything is spared it.
+    const mayBeInGrace = isApple && (hasReloaded || useEntitlement.getState().productType !== null);
+    return bestReceipt(purchases) ?? (mayBeInGrace ? inBillingGrace() : null);
   }
 
   /** The answer arrives by listener, or on iOS also as the request's own result. */
@@ -94,7 +97,11 @@ export function createPlatformStorefront(): Storefront {
         }
       }),
     owned: () => connected(owned),
-    reload: () => connected(() => iap.restorePurchases()),
+    reload: () =>
+      connected(async () => {
+        await iap.restorePurchases();
+        hasReloaded = true;
+      }),
     watch(listener) {
       onChange = listener;
     },

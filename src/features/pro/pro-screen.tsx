@@ -1,10 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking } from 'react-native';
+import { ActivityIndicator, Linking, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
 import { leaveScreen, Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
 import { useColors } from '@/constants/theme';
@@ -66,16 +68,22 @@ function Checkout({ billing }: { billing: Billing }) {
   return (
     <>
       {isPro && (
-        <Notice title={t('pro.active')} body={productType ? t(`pro.offers.${productType}.owned`) : undefined}>
+        <Card>
+          <Row
+            icon={BadgeCheck}
+            iconColor={colors.good}
+            label={t('pro.active')}
+            note={productType ? t(`pro.offers.${productType}.owned`) : undefined}
+          />
           {store !== 'sandbox' && productType !== 'lifetime' && (
             <Button label={t('pro.manage')} onPress={() => void Linking.openURL(SUBSCRIPTION_PAGES[store])} />
           )}
-        </Notice>
+        </Card>
       )}
       {!isPro && offers && <OfferList offers={offers} chosen={chosen} onChoose={setPicked} />}
       {!isPro && prices.busy && <ActivityIndicator aria-label={t('pro.loading')} color={colors.quiet} />}
       {store === 'sandbox' && (
-        <Txt variant="strong" testID="sandbox-label">
+        <Txt variant="strong" style={styles.centred}>
           {t('pro.sandbox')}
         </Txt>
       )}
@@ -112,3 +120,5 @@ function Checkout({ billing }: { billing: Billing }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

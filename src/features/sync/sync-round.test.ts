@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { Database } from '@/features/database/database';
 import { memoryDatabase } from '@/features/database/testing/memory-database';
-import type { RollupExchange, SeriesDay } from '@/features/history/rollup-exchange';
+import type { RollupExchange } from '@/features/history/rollup-exchange';
 import { parsePreference, type PreferenceKey } from '@/features/preferences/definitions';
 import type { StoredRecord } from '@/features/preferences/stored-record';
 import { DAY, HOUR, MINUTE } from '@/metrics/time';
@@ -11,6 +11,7 @@ import { packDay, unpackDay } from './day-packing';
 import { HistorySync } from './history-sync';
 import { SYNCED_KEYS } from './settings-sync';
 import { runRound } from './sync-round';
+import { busiestDay } from './testing/busiest-day';
 import { memoryCloud } from './testing/memory-store';
 import { openHistory } from './testing/open-history';
 
@@ -179,20 +180,6 @@ it('does not act on a deletion dated by a clock that is far ahead', async () => 
   expect(await device.stats('cpu')).toMatchObject({ avg: 30 });
 });
 
-/** What an iPhone records with the app open around the clock. */
-function busiestDay(day: number): SeriesDay[] {
-  return (['cpu', 'ram', 'swap', 'pressure', 'netDown', 'netUp', 'battery'] as const).map((metric) => ({
-    metric,
-    sourceId: '',
-    rollups: Array.from({ length: 24 }, (_, index) => {
-      const hour = day * 24 + index;
-      const scale = metric.startsWith('net') ? 1e6 : 1;
-      const [at, maxAt] = [hour * HOUR + 3_599_123, hour * HOUR + 1_234_567];
-      const values = { min: 12.3456 * scale, value: 45.6789 * scale, max: 98.7654 * scale };
-      return { hour, at, span: 3_599_987, maxAt, count: 3600, covered: 3_599_987, ...values };
-    }),
-  }));
-}
 const busiestMonth = {
   ownDays: async () => Array.from({ length: 31 }, (_, age) => ({ day: TODAY - age, updatedAt: START })),
   exportDay: async (day: number) => busiestDay(day),

@@ -22,7 +22,7 @@ export const pro = {
   privacy: 'Privacy',
   sandbox: 'Sandbox store: no charge.',
   troubles: {
-    cancelled: 'The purchase was cancelled, and nothing was charged.',
+    cancelled: 'That was cancelled, and nothing was charged.',
     pending: 'The purchase is waiting for approval or payment. Pro turns on by itself once it goes through.',
     refused: 'The store refused. Check your payment method and that purchases are allowed on this device.',
     unreachable: 'The store could not be reached. Check your connection and try again.',
