@@ -40,7 +40,9 @@ export interface NetworkStep {
   baseline: NetworkBaseline;
   rebooted: boolean;
   links: { link: Link; rx: CounterStep; tx: CounterStep }[];
-  /** The types of counted interfaces that went away or were recreated, taking their last bytes with them. */
+  /** A counted interface went away or was recreated, taking its last bytes with it. */
+  lostLink: boolean;
+  /** The types of those interfaces. */
   lostLinks: LinkType[];
 }
 
@@ -114,5 +116,5 @@ export function stepNetwork(
     if (gone.present) lostLinks.push(gone.type);
     kept.push({ ...gone, present: false });
   }
-  return { baseline: { clock, links: kept }, rebooted, links, lostLinks };
+  return { baseline: { clock, links: kept }, rebooted, links, lostLink: lostLinks.length > 0, lostLinks };
 }
