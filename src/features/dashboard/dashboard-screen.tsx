@@ -3,7 +3,10 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
+import { PlanNotice } from '@/features/data-usage/plan-notice';
+import { StorageNotice } from '@/features/database/storage-notice';
 import { useLiveValue } from '@/features/sampling/live-store';
+import { Strip } from '@/features/status-bar/strip';
 import { HEADLINE } from '@/metrics/catalogue';
 import { GROUPS } from '@/metrics/kinds';
 import { hasValue } from '@/metrics/reading';
@@ -13,7 +16,9 @@ import { CardGrid } from './card-grid';
 export function DashboardScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('common.tabs.index')} header={<Masthead />} maxWidth={1440}>
+    <Screen title={t('common.tabs.index')} header={<Masthead />} pinned={<Strip />} maxWidth={1440}>
+      <StorageNotice />
+      <PlanNotice />
       <CardGrid />
     </Screen>
   );

@@ -14,9 +14,11 @@ import { Txt } from '@/components/ui/txt';
 import { SCHEME_CHOICES } from '@/constants/color-scheme';
 import { KIND_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
+import { UsageSettings } from '@/features/data-usage/usage-settings';
 import { useEntitlement } from '@/features/entitlement/entitlement';
 import { setPreference, usePreference } from '@/features/preferences/preferences';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
+import { SyncRow } from '@/features/sync/sync-row';
 import { formatDuration } from '@/locales/format';
 import { KIND_IDS, type Kind } from '@/metrics/kinds';
 import { SECOND } from '@/metrics/time';
@@ -83,7 +85,12 @@ export function SettingsScreen() {
 
       <Block label={t('settings.history')}>
         <RetentionRow />
+        <SyncRow />
         <EraseHistory />
+      </Block>
+
+      <Block label={t('settings.usage')}>
+        <UsageSettings />
       </Block>
 
       <Block
