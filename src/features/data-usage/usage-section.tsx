@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -18,6 +19,8 @@ export function UsageSection() {
   const { t } = useTranslation();
   const allows = useGate();
   const { summary, saveFailed } = useFocusedStore(useUsage, (state) => state);
+  // The bars start below the fold, so the screen's first frame does not wait for them.
+  const showsBars = useDeferredValue(true, false);
 
   if (summary === 'off') {
     return (
@@ -42,8 +45,8 @@ export function UsageSection() {
           {t('usage.saveFailed')}
         </Txt>
       )}
-      {counted && <Days summary={counted} />}
-      {counted && <HoursCard summary={counted} />}
+      {counted && showsBars && <Days summary={counted} />}
+      {counted && showsBars && <HoursCard summary={counted} />}
     </>
   );
 }
