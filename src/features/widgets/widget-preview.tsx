@@ -7,8 +7,8 @@ import { SPACING, useColors } from '@/constants/theme';
 import { columnPaths } from '@/widgets/column-paths';
 import type { Face, Figure, Tile } from '@/widgets/face';
 
-const GRAPH_HEIGHT = { small: 40, medium: 32, large: 150 };
-const NUMBER = { small: 'title', medium: 'heading', large: 'largeNumber' } as const;
+const GRAPH_HEIGHT = { small: 40, medium: 28, large: 150 };
+const NUMBER = { small: 'title', medium: 'button', large: 'largeNumber' } as const;
 
 /** A widget does not follow the app's text size, so neither does its likeness. */
 function Words({ text, variant = 'caption' }: { text: string; variant?: TextVariant }) {
@@ -35,7 +35,6 @@ function Labelled({ figure, variant }: { figure: Figure; variant: TextVariant })
 
 function Columns({ tile, height }: { tile: Tile; height: number }) {
   const colors = useColors();
-  if (tile.columns.length === 0) return null;
   const { recorded, blank, viewBox } = columnPaths(tile.columns, height);
   return (
     <Svg width="100%" height={height} viewBox={viewBox} preserveAspectRatio="none">
@@ -55,7 +54,7 @@ export function WidgetPreview({ face }: { face: Face }) {
       role="img"
       aria-label={face.spoken}
       testID={`widget-${size}`}
-      style={[styles.widget, styles[size]]}
+      style={[styles.widget, !isGrid && styles[size]]}
     >
       <View style={[styles.body, isGrid && styles.grid]}>
         {face.tiles.map((tile) => (
@@ -65,9 +64,11 @@ export function WidgetPreview({ face }: { face: Face }) {
             style={isGrid ? styles.cell : styles.single}
           >
             <Labelled figure={tile} variant={NUMBER[size]} />
-            <View style={isGrid && styles.cellGraph}>
-              <Columns tile={tile} height={GRAPH_HEIGHT[size]} />
-            </View>
+            {tile.columns.length > 0 && (
+              <View style={isGrid && styles.cellGraph}>
+                <Columns tile={tile} height={GRAPH_HEIGHT[size]} />
+              </View>
+            )}
           </View>
         ))}
       </View>
@@ -89,12 +90,11 @@ export function WidgetPreview({ face }: { face: Face }) {
 const styles = StyleSheet.create({
   widget: { width: '100%', maxWidth: 360, minHeight: 170, gap: SPACING.sm },
   small: { maxWidth: 176 },
-  medium: {},
   large: { minHeight: 340 },
   body: { flexGrow: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.md },
-  cell: { width: '47%', flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
-  cellGraph: { flex: 1, maxWidth: 56, marginLeft: 'auto', paddingBottom: SPACING.xs },
+  cell: { width: '46%', flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
+  cellGraph: { width: '30%', marginLeft: 'auto', paddingBottom: SPACING.xs },
   single: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs },
   figure: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
