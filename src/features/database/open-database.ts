@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { readRecord, writeRecord } from '@/features/preferences/stored-record';
 
 import type { Database, Sql, SqlValue } from './database';
-import { createTables, FORMAT, PAGE_SIZE } from './schema';
+import { createTables, FORMAT } from './schema';
 import { serialDatabase } from './serial-database';
 import { useStorageTrouble, type SetAsideReason } from './storage-trouble';
 
@@ -15,8 +15,8 @@ export interface OpenDatabase extends Database {
 /** Files cannot be renamed in a browser, so one is set aside by moving on to the next number. */
 const FILE_NUMBER_KEY = 'database/file-number';
 
-const SETTINGS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;
-  PRAGMA wal_autocheckpoint = 256; PRAGMA journal_size_limit = ${512 * PAGE_SIZE}`;
+const SETTINGS = `PRAGMA page_size = 4096; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;
+  PRAGMA wal_autocheckpoint = 256; PRAGMA journal_size_limit = 2000000`;
 
 /** A browser has no shared memory for the write-ahead log, which then needs the file to itself. */
 const LOCKING = Platform.OS === 'web' ? 'PRAGMA locking_mode = EXCLUSIVE' : 'PRAGMA busy_timeout = 5000';
@@ -71,7 +71,7 @@ function connect(file: SQLiteDatabase, onError: (error: unknown) => void): OpenD
 /** Readies a file for use, or says why it must be left alone. */
 async function prepare(database: Database): Promise<SetAsideReason | undefined> {
   try {
-    await database.run(`${LOCKING}; PRAGMA page_size = ${PAGE_SIZE}`);
+    await database.run(LOCKING);
     const [stored] = await database.all<{ user_version: number }>('PRAGMA user_version');
     if (stored!.user_version > FORMAT) return 'newer';
     await database.run(SETTINGS);

@@ -9,9 +9,9 @@ const HISTORY_TABLES = [
   `CREATE TABLE series (
     id INTEGER PRIMARY KEY, device TEXT NOT NULL, metric TEXT NOT NULL, source TEXT NOT NULL, label TEXT,
     UNIQUE (device, metric, source))`,
+  // With time and series in one rising number, SQLite appends rows without reshuffling its last pages.
   `CREATE TABLE runs (
-    at INTEGER NOT NULL, series INTEGER NOT NULL, points TEXT NOT NULL,
-    PRIMARY KEY (at, series)) WITHOUT ROWID`,
+    key INTEGER PRIMARY KEY, points TEXT NOT NULL, at INTEGER AS (key >> 16), series INTEGER AS (key & 65535))`,
   `CREATE TABLE rollups (
     hour INTEGER NOT NULL, series INTEGER NOT NULL, min REAL NOT NULL, avg REAL NOT NULL, max REAL NOT NULL,
     count INTEGER NOT NULL, covered INTEGER NOT NULL,
@@ -21,9 +21,6 @@ const HISTORY_TABLES = [
     at INTEGER NOT NULL, measure TEXT NOT NULL, span INTEGER NOT NULL, value REAL NOT NULL,
     PRIMARY KEY (at, measure)) WITHOUT ROWID`,
 ];
-
-/** Half the usual size: a batch changes little of each page that it rewrites. */
-export const PAGE_SIZE = 2048;
 
 export function createTables(database: Database): Promise<void> {
   return database.transaction(async (sql) => {

@@ -43,7 +43,8 @@ function unpack(end: number, text: string): Point[] {
 export function writeRuns(sql: Sql, batch: readonly SeriesPoints[]): Promise<void> {
   const rows = batch.flatMap(({ series, points }) => pack(points).map(([at, text]) => [at, series, text]));
   return sql.run(
-    'INSERT OR REPLACE INTO runs SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) ORDER BY 1, 2',
+    `INSERT OR REPLACE INTO runs
+     SELECT ((value ->> 0) << 16) + (value ->> 1), value ->> 2 FROM json_each(?) ORDER BY 1`,
     [JSON.stringify(rows)],
   );
 }
@@ -51,8 +52,9 @@ export function writeRuns(sql: Sql, batch: readonly SeriesPoints[]): Promise<voi
 /** The samples taken in a period, by series: of one series if it is given, else of all. */
 export async function readRuns(sql: Sql, { from, to }: Period, only?: number): Promise<Map<number, Point[]>> {
   const rows = await sql.all<{ at: number; series: number; points: string }>(
-    `SELECT * FROM runs WHERE at BETWEEN ? AND ? ${only === undefined ? '' : 'AND series = ?'} ORDER BY at`,
-    [from, to + LONGEST_RUN_MS, ...(only === undefined ? [] : [only])],
+    `SELECT at, series, points FROM runs WHERE key >= (? << 16) AND key < (? << 16)
+     ${only === undefined ? '' : 'AND series = ?'} ORDER BY key`,
+    [from, to + LONGEST_RUN_MS + 1, ...(only === undefined ? [] : [only])],
   );
   const found = new Map<number, Point[]>();
   for (const row of rows) {
@@ -66,6 +68,9 @@ export async function readRuns(sql: Sql, { from, to }: Period, only?: number): P
 
 /** When the last sample up to `now` was taken. */
 export async function lastRunAt(sql: Sql, now: number): Promise<number> {
-  const [row] = await sql.all<{ at: number | null }>('SELECT max(at) AS at FROM runs WHERE at <= ?', [now]);
+  const [row] = await sql.all<{ at: number | null }>(
+    'SELECT max(key) >> 16 AS at FROM runs WHERE key < (? << 16)',
+    [now + 1],
+  );
   return row?.at ?? 0;
 }
