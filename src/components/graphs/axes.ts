@@ -70,7 +70,9 @@ const TIME_STEPS: TimeStep[] = [
   ...stepsOf(SECOND, timeSecond, 'seconds', [1, 2, 5, 10, 15, 20, 30]),
   ...stepsOf(MINUTE, timeMinute, 'minutes', [1, 2, 5, 10, 15, 20, 30]),
   ...stepsOf(HOUR, timeHour, 'minutes', [1, 2, 3, 6, 8, 12]),
-  ...stepsOf(DAY, timeDay, 'day', [1, 2]),
+  [DAY, timeDay, 'day'],
+  // Counted from a fixed day: `every` starts again each month, and would crowd the 31st and the 1st.
+  [2 * DAY, timeDay.filter((day) => timeDay.count(new Date(0), day) % 2 === 0), 'day'],
   ...stepsOf(7 * DAY, timeMonday, 'day', [1, 2]),
 ];
 
@@ -88,10 +90,5 @@ export function timeTicks(view: TimeWindow, width: number): Tick[] {
     .map((at) => ({
       share: (at - view.from) / length,
       label: formatTime(at, Number(timeDay(new Date(at))) === at ? 'day' : style),
-    }))
-    .filter(
-      // Every second day starts again with each month, which would crowd the 31st and the 1st.
-      (tick, index, all) =>
-        !index || (tick.share - all[index - 1]!.share) * width >= LABEL_ROOM[style]! * 0.9,
-    );
+    }));
 }

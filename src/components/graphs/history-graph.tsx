@@ -11,7 +11,7 @@ import { graphGesture, type GraphControls } from './graph-controls';
 import { markAt, middleOf, overlapOf, stopAt, type Gap, type Line, type Stop } from './marks';
 import { CursorDot, CursorRule } from './plot-cursor';
 import { GapShades, TIME_AXIS_HEIGHT, TimeGuides, ValueGuides, type Zone } from './plot-guides';
-import { PLOT_HEIGHT, PlotLines, plotY } from './plot-lines';
+import { OVERHANG, PLOT_HEIGHT, PlotLines, plotY } from './plot-lines';
 import { lengthOf, panWindow, zoomWindow, type TimeWindow } from './time-window';
 import { useDesktopInput } from './use-desktop-input';
 import { usePlotMotion } from './use-plot-motion';
@@ -50,7 +50,7 @@ export function HistoryGraph(props: Props) {
   const { subject, summary, cursorText, onPick, onHover, onMove, onReset } = props;
   const surface = useRef<View>(null);
   const [fullWidth, setFullWidth] = useState(0);
-  const width = Math.max(1, fullWidth - (unit === 'percent' || unit === 'celsius' ? 38 : 58));
+  const width = Math.max(1, fullWidth - (unit === 'percent' || unit === 'celsius' ? 38 : 60));
   const msPerPixel = lengthOf(view) / width;
   const index = cursor ? stops.indexOf(cursor) : -1;
 
@@ -143,7 +143,7 @@ function Plot({
   return (
     <View aria-hidden style={styles.layers}>
       <ValueGuides axis={axis} zones={zones} width={width} />
-      <View style={[styles.clip, { width }]}>
+      <View style={[styles.clip, { width: width + OVERHANG }]}>
         <Animated.View style={motion}>
           <GapShades gaps={gaps} view={view} width={width} />
           <PlotLines lines={lines} view={view} axis={axis} width={width} />

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -66,21 +67,23 @@ export function TimeGuides({ view, width }: { view: TimeWindow; width: number })
 }
 
 /** The narrowest gap that is shaded, that is named, and that has room for its note. */
-const ROOM = { shade: 3, name: 36, note: 104 };
+const ROOM = { shade: 3, name: 56, note: 104 };
 
 export function GapShades({ gaps, view, width }: { gaps: readonly Gap[]; view: TimeWindow; width: number }) {
   const { t } = useTranslation();
   const { recessed } = useColors();
   const backgroundColor = withAlpha(recessed, 0.6);
   const pixelsPerMs = width / lengthOf(view);
+  const widest = greatest(gaps, (gap) => overlapOf(gap, view));
   return gaps.map((gap, index) => {
     const size = overlapOf(gap, view) * pixelsPerMs;
     if (size < ROOM.shade) return null;
     const left = Math.max(0, gap.from - view.from) * pixelsPerMs;
-    const text = (size >= ROOM.note && gap.note) || t('graphs.noData');
+    const isNamed = gap === widest && size >= ROOM.name;
+    const text = (size >= ROOM.note && gap.note) || (isNamed && t('graphs.noData'));
     return (
       <View key={index} testID="graph-gap" style={[styles.gap, { left, width: size, backgroundColor }]}>
-        {size >= ROOM.name && <AxisLabel text={text} style={styles.gapLabel} />}
+        {text && <AxisLabel text={text} style={styles.gapLabel} />}
       </View>
     );
   });

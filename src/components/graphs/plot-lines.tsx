@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
 import type { ValueAxis } from './axes';
@@ -8,6 +9,9 @@ import type { TimeWindow } from './time-window';
 export const PLOT_HEIGHT = 196;
 /** Keeps a stroke at either end of the scale whole. */
 export const PLOT_INSET = 8;
+
+/** Keeps the newest dot whole. */
+export const OVERHANG = 3;
 
 export const plotY = (share: number): number => PLOT_INSET + share * (PLOT_HEIGHT - 2 * PLOT_INSET);
 
@@ -20,14 +24,14 @@ interface Props {
 
 export function PlotLines({ lines, view, axis, width }: Props) {
   return (
-    <Svg width={width} height={PLOT_HEIGHT}>
+    <Svg width={width + OVERHANG} height={PLOT_HEIGHT} style={styles.overGaps}>
       {lines.map((line, index) => {
         const yOf = (value: number) => plotY(axis.shareOf(value, index));
         const { band, fill, stroke, dots } = linePaths(line, { view, width, zeroY: plotY(axis.zero), yOf });
         const color = line.tones.fill;
         return (
           <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">
-            <Path d={band} fill={line.tones.tint} stroke={color} strokeOpacity={0.3} strokeWidth={0.75} />
+            <Path d={band} fill={line.tones.tint} stroke={color} strokeOpacity={0.5} strokeWidth={0.75} />
             <Path d={fill} fill={color} fillOpacity={line.type === 'bar' ? 1 : 0.16} />
             <Path testID="graph-line" d={stroke} stroke={color} strokeWidth={2} />
             <Path testID="graph-dots" d={dots} stroke={color} strokeWidth={5} />
@@ -37,3 +41,6 @@ export function PlotLines({ lines, view, axis, width }: Props) {
     </Svg>
   );
 }
+
+// A browser would paint an unpositioned picture under the gaps' shading.
+const styles = StyleSheet.create({ overGaps: { position: 'relative' } });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { markAt, type Mark } from '@/components/graphs/marks';
+import { markAt } from '@/components/graphs/marks';
 import { Amount } from '@/components/ui/amount';
 import { Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
@@ -12,7 +12,7 @@ import { showReading } from '@/locales/format';
 import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
 
 import { LineLabel } from './line-label';
-import { periodText } from './periods';
+import { periodText, timeText } from './periods';
 import type { Explorer } from './use-explorer';
 import { liveSeries, type Plotted } from './use-recording';
 import { dotted, lineName, valueText } from './wording';
@@ -22,15 +22,15 @@ const TEST_IDS: Partial<Record<MetricId, string>> = { netDown: 'rate-down', netU
 interface FigureProps {
   series: SeriesId;
   /** Undefined shows the live reading, and null no value. */
-  mark: Mark | null | undefined;
+  value: number | null | undefined;
   isPaired: boolean;
 }
 
-function Figure({ series, mark, isPaired }: FigureProps) {
+function Figure({ series, value, isPaired }: FigureProps) {
   const { metric } = series;
   const choices = useUnitChoices();
   const live = useLiveValue(({ metrics }) => liveSeries(metrics[metric], series).reading);
-  const reading = mark === undefined ? live : (mark?.value ?? 'noValue');
+  const reading = value === undefined ? live : (value ?? 'noValue');
   return (
     <View style={styles.wide}>
       {isPaired && <LineLabel metric={metric} />}
@@ -43,7 +43,7 @@ function Figure({ series, mark, isPaired }: FigureProps) {
   );
 }
 
-interface Props extends Pick<Explorer, 'cursor'> {
+interface Props extends Pick<Explorer, 'cursor' | 'peak'> {
   series: Plotted;
   lines: Explorer['drawing']['lines'];
   /** What the live reading is. Without it, the metric's name. */
@@ -53,7 +53,7 @@ interface Props extends Pick<Explorer, 'cursor'> {
 }
 
 /** The live reading, or the one under the cursor. */
-export function Headline({ series, lines, cursor, caption, aside, isOtherDevice }: Props) {
+export function Headline({ series, lines, cursor, peak, caption, aside, isOtherDevice }: Props) {
   const { t } = useTranslation();
   const choices = useUnitChoices();
   const { metric } = series[0];
@@ -61,24 +61,30 @@ export function Headline({ series, lines, cursor, caption, aside, isOtherDevice 
   const isPaired = series.length > 1;
   const marks = series.map((_, index) => cursor && (markAt(lines[index]?.marks ?? [], cursor) ?? null));
   const [mark] = marks;
-  const hasPeak = !isPaired && mark && mark.max > mark.min;
+  // A lone line shows a chosen peak itself. Otherwise the number is an average, and the peak is noted under it.
+  const exact = isPaired ? undefined : peak;
+  const highest = isPaired ? peak?.value : mark && mark.max > mark.min ? mark.max : undefined;
+  const peakText = highest !== undefined && t('detail.peak', { value: valueText(metric, highest, choices) });
 
-  const words = cursor
-    ? dotted(
-        periodText(cursor),
-        !!hasPeak && t('detail.peak', { value: valueText(metric, mark.max, choices) }),
-      )
-    : dotted(
-        isOtherDevice && t('detail.thisDevice'),
-        caption ?? (isPaired ? t('detail.now') : lineName(metric)),
-        isEstimate && t('common.estimate'),
-      );
+  const cursorWords = exact ? timeText(exact.at) : cursor && dotted(periodText(cursor), peakText);
+  const words =
+    cursorWords ??
+    dotted(
+      isOtherDevice && t('detail.thisDevice'),
+      caption ?? (isPaired ? t('detail.now') : lineName(metric)),
+      isEstimate && t('common.estimate'),
+    );
 
   return (
     <View>
       <View style={styles.row}>
         {series.map((one, index) => (
-          <Figure key={index} series={one} mark={marks[index]} isPaired={isPaired} />
+          <Figure
+            key={index}
+            series={one}
+            value={exact?.value ?? (marks[index] && marks[index].value)}
+            isPaired={isPaired}
+          />
         ))}
         {aside}
       </View>

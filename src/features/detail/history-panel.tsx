@@ -21,8 +21,6 @@ interface Props {
   caption?: string;
   /** Stands beside the big number. */
   aside?: ReactNode;
-  /** Chooses between the group's graphs. */
-  tabs?: ReactNode;
   zones?: Zone[];
   /** The group's own readings. */
   children?: ReactNode;
@@ -32,10 +30,10 @@ interface Props {
 const WITHOUT_PEAKS: readonly MetricId[] = ['battery', 'diskUsed', 'diskFree'];
 
 /** The reading, the ranges, the graph and what explains it. */
-export function HistoryPanel({ series, scope, caption, aside, tabs, zones, children }: Props) {
+export function HistoryPanel({ series, scope, caption, aside, zones, children }: Props) {
   const { metric } = series[0];
   const explorer = useExplorer(series, scope);
-  const { recording, drawing, cursor, instant, pick } = explorer;
+  const { recording, drawing, cursor, peak, instant, pick } = explorer;
   const absence = useLiveValue(({ metrics }) => {
     const { reading } = metrics[metric];
     return hasValue(reading) ? undefined : reading;
@@ -51,12 +49,11 @@ export function HistoryPanel({ series, scope, caption, aside, tabs, zones, child
     <>
       {hasGraph && (
         <Headline
-          {...{ series, cursor, caption, aside }}
+          {...{ series, cursor, peak, caption, aside }}
           lines={drawing.lines}
           isOtherDevice={scope.deviceId !== undefined}
         />
       )}
-      {tabs}
       {absence && <AbsenceNotice reading={absence} />}
       {hasGraph && <ScopeControls scope={scope} />}
       {hasGraph && <GraphCard series={series} explorer={explorer} zones={zones} />}

@@ -68,12 +68,11 @@ export function MomentCard({ at, series, deviceId, onClose }: Props) {
   const others = othersIn(moment, series);
   // A sample taken on the hour belongs to the hour that it ends.
   const time = moment.precision === 'hour' ? periodText(hourOf(moment.at - 1)) : timeText(moment.at);
+  const averages = moment.precision === 'hour' ? t('detail.moment.averages') : undefined;
+  const note = others.length === 0 ? t('detail.moment.nothing') : averages;
   return (
     <Card look="highlighted" testID="moment">
-      <Block
-        label={t(`detail.moment.${moment.precision}`, { time })}
-        note={others.length === 0 ? t('detail.moment.nothing') : undefined}
-      >
+      <Block label={t(`detail.moment.${moment.precision}`, { time })} note={note}>
         {others.map(({ metric, name, value }) => (
           <View key={metric} accessible style={styles.row}>
             <MetricName metric={metric} name={name} />

@@ -11,8 +11,8 @@ import { timeText } from './periods';
 import type { Plotted } from './use-recording';
 import { dotted, lineName, valueText } from './wording';
 
-/** For each line. */
-const MOST_PEAKS = 3;
+/** Shared between the lines. */
+const MOST_PEAKS = 4;
 
 interface Props {
   series: Plotted;
@@ -24,7 +24,7 @@ export function PeakList({ series, summaries, onPick }: Props) {
   const { t } = useTranslation();
   const choices = useUnitChoices();
   const peaks = series.flatMap(({ metric }, index) =>
-    (summaries[index]?.peaks ?? []).slice(0, MOST_PEAKS).map((peak) => ({ ...peak, metric })),
+    (summaries[index]?.peaks ?? []).slice(0, MOST_PEAKS / series.length).map((peak) => ({ ...peak, metric })),
   );
   if (peaks.length === 0) return null;
   return (

@@ -5,6 +5,7 @@ import { Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
 import type { Summary } from '@/features/history/history';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
+import { METRICS } from '@/metrics/catalogue';
 
 import type { Plotted } from './use-recording';
 import { lineName, valueText } from './wording';
@@ -16,6 +17,8 @@ export function StatsTable({ series, summaries }: { series: Plotted; summaries: 
   const { t } = useTranslation();
   const choices = useUnitChoices();
   const isPaired = series.length > 1;
+  const hasShortValues = ['percent', 'celsius'].includes(METRICS[series[0].metric].unit);
+  const variant = hasShortValues ? 'heading' : isPaired ? 'strong' : 'button';
   return series.map(({ metric }, index) => (
     <View key={metric} style={styles.row}>
       {STATS.map((stat) => (
@@ -25,7 +28,7 @@ export function StatsTable({ series, summaries }: { series: Plotted; summaries: 
               ? t('detail.statOf', { name: lineName(metric), stat: t(`detail.stats.${stat}`) })
               : t(`detail.stats.${stat}`)}
           </Txt>
-          <Txt variant={isPaired ? 'strong' : 'heading'} testID={`stat-${stat}${index ? `-${metric}` : ''}`}>
+          <Txt variant={variant} testID={`stat-${stat}${index ? `-${metric}` : ''}`}>
             {valueText(metric, summaries?.[index]?.stats?.[stat] ?? 'noValue', choices)}
           </Txt>
         </View>

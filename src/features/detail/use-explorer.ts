@@ -22,7 +22,7 @@ interface Place {
 const SHORTEST_VIEW = 10 * SECOND;
 
 /** What is drawn. It stays the same object while only the cursor moves. */
-function useDrawing(series: Plotted, recording: Recording | undefined) {
+function useDrawing(series: Plotted, recording: Recording | undefined, isLive: boolean) {
   const choices = useUnitChoices();
   const { tones, graphType } = useKindLook(METRICS[series[0].metric].kind);
   const mirroredKind = METRICS[(series[1] ?? series[0]).metric].kind;
@@ -36,15 +36,18 @@ function useDrawing(series: Plotted, recording: Recording | undefined) {
         : { marks: buckets, type: mirroredType, tones: mirroredTones },
     );
     const gaps = recording
-      ? findGaps(lines, recording.period, dueMs).map((gap) => ({
-          ...gap,
-          note: awayNote(gap, recording.aways, choices),
-        }))
+      ? findGaps(lines, recording.period, dueMs)
+          // A Live graph that is still filling has missed nothing.
+          .filter((gap) => !isLive || gap.from > recording.bounds.from)
+          .map((gap) => ({
+            ...gap,
+            note: awayNote(gap, recording.aways, choices),
+          }))
       : [];
     // Zooming stops at one mark: an old hour has nothing finer inside it.
     const finest = min(lines[0]?.marks ?? [], (mark) => mark.span) ?? 0;
     return { lines, gaps, stops: stopsOf(lines, gaps), shortest: Math.max(SHORTEST_VIEW, finest) };
-  }, [recording, choices, tones, graphType, mirroredTones, mirroredType, dueMs]);
+  }, [recording, isLive, choices, tones, graphType, mirroredTones, mirroredType, dueMs]);
 }
 
 /** A graph's data with its zoom and cursor. */
@@ -61,14 +64,14 @@ export function useExplorer(series: Plotted, { range: { value: range }, deviceId
     [series, range, deviceId, subject, zoom],
   );
   const { recording, hasFailed } = useRecording(request);
-  const drawing = useDrawing(series, recording);
+  const drawing = useDrawing(series, recording, range === 'live');
   const bounds = recording?.bounds;
   const view = useMemo(() => bounds && ((zoom && fitWindow(zoom, bounds)) ?? bounds), [zoom, bounds]);
 
   const at = hovered ?? picked;
   const isInView = at !== null && view !== undefined && at >= view.from && at <= view.to;
   const cursor = isInView ? stopAt(drawing.stops, at) : undefined;
-  const isOnPeak = recording?.summaries.some(({ peaks }) => peaks.some((peak) => peak.at === at));
+  const peak = cursor && recording?.summaries.flatMap(({ peaks }) => peaks).find((one) => one.at === at);
 
   return {
     subject,
@@ -79,8 +82,9 @@ export function useExplorer(series: Plotted, { range: { value: range }, deviceId
     isLive: range === 'live',
     isZoomed: zoom !== null,
     cursor,
+    peak,
     /** The instant that the other metrics are asked about: the highest one under the cursor. */
-    instant: isInView && isOnPeak ? at : cursor?.mark?.maxAt,
+    instant: peak?.at ?? cursor?.mark?.maxAt,
     hover: setHovered,
     pick(time: number | null) {
       setHovered(null);

@@ -46,14 +46,10 @@ export function awayNote(gap: Gap, aways: readonly Away[], choices: UnitChoices)
   });
 }
 
-/** Timer jitter, and the sample that is not due yet, leave this much of an unbroken period uncovered. */
-const NEARLY_ALL = 0.98;
-
 export function recordedText({ period, summaries }: Recording): string | undefined {
   const covered = Math.max(...summaries.map(({ stats }) => stats?.covered ?? 0));
   const length = period.to - period.from;
   if (covered === 0) return undefined;
-  if (covered >= length * NEARLY_ALL) return i18n.t('detail.recordedAll');
   return i18n.t('detail.recorded', { covered: formatDuration(covered), length: formatDuration(length) });
 }
 

@@ -73,16 +73,10 @@ export function ProcessorDetail() {
 
   return (
     <DetailFrame metric={metric}>
-      <HistoryPanel
-        series={plotOf(metric)}
-        scope={scope}
-        aside={!isGaugeApart && gauge}
-        tabs={
-          views.length > 1 && (
-            <Segments label={t('detail.view')} options={options} value={metric} onChange={choose} />
-          )
-        }
-      >
+      {views.length > 1 && (
+        <Segments label={t('detail.view')} options={options} value={metric} onChange={choose} />
+      )}
+      <HistoryPanel series={plotOf(metric)} scope={scope} aside={!isGaugeApart && gauge}>
         {isGaugeApart && (
           <Row label={t('detail.processor.temperature')}>
             {gauge || (
