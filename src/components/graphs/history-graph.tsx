@@ -56,8 +56,10 @@ export function HistoryGraph(props: Props) {
 
   const shareAt = (x: number) => Math.min(1, Math.max(0, x / width));
   const timeAt = (x: number) => {
-    const stop = stopAt(stops, view.from + shareAt(x) * lengthOf(view), REACH * msPerPixel);
-    return stop ? middleOf(stop, view) : view.to;
+    const at = view.from + shareAt(x) * lengthOf(view);
+    const stop = stopAt(stops, at, REACH * msPerPixel);
+    // The time under the pointer, where it can be: the middle of a wide stop would leave the view on zooming in.
+    return stop ? Math.min(stop.to, Math.max(stop.from + 1, at)) : at;
   };
   const cursorX = cursor && (middleOf(cursor, view) - view.from) / msPerPixel;
 
