@@ -1,3 +1,5 @@
+import './testing/d3-builds';
+
 import fc from 'fast-check';
 
 import { DAY, HOUR, SECOND } from '@/metrics/time';

@@ -1,5 +1,8 @@
+import '@/components/graphs/testing/d3-builds';
+
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { useEntitlement } from '@/features/entitlement/entitlement';
@@ -29,9 +32,19 @@ async function open(group, params = {}) {
   await act(async () => {});
   const graph = screen.queryByTestId('graph');
   if (graph) fireEvent(graph, 'layout', { nativeEvent: { layout: { width: 338 } } });
+  // Gesture Handler takes up new callbacks a moment after a render.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
 }
 
-const gesture = (name, events) => act(async () => fireGestureHandler(getByGestureTestId(name), events));
+function gesture(name, start, end) {
+  const events = [
+    { ...start, state: State.BEGAN },
+    { ...start, state: State.ACTIVE },
+    { ...end, state: State.ACTIVE },
+    { ...end, state: State.END },
+  ];
+  return act(async () => fireGestureHandler(getByGestureTestId(name), events));
+}
 const expectText = (id, text) => waitFor(() => expect(screen.getByTestId(id)).toHaveTextContent(text));
 
 let history;
@@ -52,14 +65,11 @@ beforeEach(() => {
 
 test('a finger scrubs, and a pinch zooms until it is reset', async () => {
   await open('processor');
-  await gesture('graph-drag', [{ x: 0 }, { x: 20 }, { x: 152 }]);
+  await gesture('graph-drag', { x: 0 }, { x: 152 });
   await expectText('reading-cpu', '30%');
   await expectText('moment', /RAM88% · Warn/);
 
-  await gesture(
-    'graph-pinch',
-    [1, 1, 4].map((scale) => ({ scale, focalX: 0 })),
-  );
+  await gesture('graph-pinch', { scale: 1, focalX: 0 }, { scale: 4, focalX: 0 });
   await expectText('stat-max', /^1[45]%$/);
   fireEvent.press(screen.getByText('Reset zoom'));
   await expectText('stat-max', '59%');
