@@ -53,22 +53,22 @@ test('shortening the retention asks first', async ({ page }) => {
 });
 
 test("deleting one metric's history leaves the others'", async ({ page, machine }) => {
-  machine.setMemory({ totalKb: 1000, availableKb: 100 });
+  machine.setMemory({ total: 10 * 2 ** 30, available: 2 ** 30 });
   await page.goto('/metric/memory');
   await expect(page.getByTestId('stat-max')).toHaveText('90%');
-  machine.setMemory({ totalKb: 1000, availableKb: 800 });
+  machine.setMemory({ total: 10 * 2 ** 30, available: 8 * 2 ** 30 });
   await expect(page.getByTestId('stat-min')).toHaveText('20%');
-  await page.goto('/metric-settings/swap');
-  const erase = async () => {
+  const erase = async (kind) => {
+    await page.getByRole('button', { name: /settings/i }).click();
+    await page.getByRole('radio', { name: kind }).click();
     await page.getByRole('button', { name: 'Delete this history' }).click();
     await page.getByTestId('confirm').click();
     await expect(page.getByTestId('confirm')).toHaveCount(0);
-    await page.goto('/metric/memory');
+    await page.getByRole('button', { name: 'Back' }).click();
     await page.getByTestId('range-1h').click();
   };
-  await erase();
+  await erase('Swap');
   await expect(page.getByTestId('stat-max')).toHaveText('90%');
-  await page.goto('/metric-settings/ram');
-  await erase();
+  await erase('Memory');
   await expect(page.getByTestId('stat-max')).toHaveText('20%');
 });

@@ -4,7 +4,7 @@ const points = (...seconds) => seconds.map((second) => ({ at: second * 1000, spa
 
 it('breaks the line and the area at a gap, and draws a lone point as a dot', () => {
   const { stroke, fill } = sparkPaths(points(1, 2, 60), 'area', 100);
-  expect(stroke).toBe('M575 100h0L585 100M595 100h0');
+  expect(stroke).toBe('M5 100h0L300 100M595 100h0');
   expect(fill.match(/Z/g)).toHaveLength(2);
 });
 

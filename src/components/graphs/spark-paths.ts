@@ -20,13 +20,16 @@ export function sparkPaths(points: readonly Point[], type: GraphType, ceiling?: 
   for (const point of points) top = Math.max(top, point.value);
   const scale = top > 0 ? (SPARK_HEIGHT - 2 * INSET) / top : 0;
 
+  // A young line is stretched over the whole width. Bars keep their size and fill in from the right.
+  const step = type === 'bar' ? STEP : (SPARK_WIDTH - STEP) / Math.max(1, points.length - 1);
+
   let stroke = '';
   let fill = '';
   let run = '';
   let runStart = 0;
   for (let index = 0; index < points.length; index++) {
     const point = points[index]!;
-    const x = SPARK_WIDTH - (points.length - index - 0.5) * STEP;
+    const x = Math.round(SPARK_WIDTH - STEP / 2 - (points.length - 1 - index) * step);
     const y = Math.round(SPARK_HEIGHT - INSET - point.value * scale);
     if (type === 'bar') {
       fill += `M${x - 3} ${SPARK_HEIGHT}V${y}h6V${SPARK_HEIGHT}`;

@@ -32,6 +32,7 @@ export const settings = {
     title: 'Delete {{name}} history?',
     body: 'Its graphs start again from now. Other metrics keep theirs. This cannot be undone.',
   },
+  eraseSynced: 'It is deleted here, from iCloud and from your other synced devices. This cannot be undone.',
   usage: 'Data usage',
   about: 'About',
   helper: 'Helper',
