@@ -7,3 +7,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// These are native views, and Android's Host asks the system for its palette.
+jest.mock('@expo/ui', () => ({ Host: 'Host', Switch: 'Switch' }));

@@ -6,6 +6,7 @@ import { createMachine, type Machine } from './machine';
 
 /** `machine` is a made-up /proc and /sys that `helper` reads. Relative URLs go to that helper. */
 export const test = base.extend<{ machine: Machine; helper: RunningHelper }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   machine: async ({}, use) => {
     const machine = createMachine();
     await use(machine);

@@ -42,11 +42,11 @@ export function Grip({ name, index, total, gesture, onMove, testID }: Props) {
         role="slider"
         tabIndex={0}
         testID={testID}
-        aria-label={t('statusBar.reorder.label', { name })}
+        aria-label={t('common.reorder.label', { name })}
         aria-valuemin={1}
         aria-valuemax={total}
         aria-valuenow={total - index}
-        aria-valuetext={t('statusBar.reorder.position', { place: index + 1, total })}
+        aria-valuetext={t('common.reorder.position', { place: index + 1, total })}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
           moveTo(nativeEvent.actionName === 'increment' ? index - 1 : index + 1)

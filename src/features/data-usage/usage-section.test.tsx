@@ -17,7 +17,6 @@ import { UsageSection } from './usage-section';
 import { UsageSettings } from './usage-settings';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
-jest.mock('@expo/ui', () => ({ Host: 'Host', Switch: 'Switch' }));
 
 let device, stop;
 const press = (testID) => act(async () => fireEvent.press(screen.getByTestId(testID)));

@@ -1,3 +1,4 @@
+import { createQueue } from '@/features/database/queue';
 import type { Source } from '@/features/sources/source';
 import { absentSnapshot, type Part, type Snapshot } from '@/metrics/snapshot';
 
@@ -6,7 +7,7 @@ import { createJobs, type Job } from './jobs';
 /** A source with its jobs. It sends one request at a time, and a source that throws gives no readings. */
 export class Lane {
   readonly jobs: Job[];
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
   private waiting = 0;
 
   constructor(readonly source: Source) {
@@ -20,9 +21,7 @@ export class Lane {
   /** Runs `work` after the requests before it. */
   enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
     this.waiting++;
-    const result = this.tail.then(work).finally(() => this.waiting--);
-    this.tail = result.catch(() => {});
-    return result;
+    return this.inTurn(work).finally(() => this.waiting--);
   }
 
   async read(parts: readonly Part[]): Promise<Snapshot> {

@@ -12,8 +12,6 @@ import { useLive } from '@/features/sampling/live-store';
 import { StatusBarScreen } from './status-bar-screen';
 import { Strip } from './strip';
 
-jest.mock('@expo/ui', () => ({ Host: 'Host', Switch: 'Switch' }));
-
 let mockFocus;
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },

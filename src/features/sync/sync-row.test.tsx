@@ -8,8 +8,6 @@ import { getPreferences } from '@/features/preferences/preferences';
 import { SyncRow } from './sync-row';
 import { useSyncState } from './sync-state';
 
-jest.mock('@expo/ui', () => ({ Host: 'Host', Switch: 'Switch' }));
-
 if (Platform.OS === 'ios') {
   it('turns sync on and tells how it went', () => {
     render(<SyncRow />);

@@ -9,6 +9,7 @@ export const common = {
   unknown: 'Unknown',
   estimate: 'Estimate',
   noValue: '—',
+  reorder: { label: 'Reorder {{name}}', position: '{{place}} of {{total}}' },
   tabs: { index: 'Dashboard', 'status-bar': 'Status bar', widgets: 'Widgets', settings: 'Settings' },
   notFound: { title: 'Not found', body: 'There is no such screen.', action: 'Go to the dashboard' },
 } as const;

@@ -17,7 +17,6 @@ export const statusBar = {
   dataUsage: 'Data usage',
   search: 'Search components',
   noMatch: { title: 'No component matches', body: 'Try a shorter word, such as “disk” or “today”.' },
-  reorder: { label: 'Reorder {{name}}', position: '{{place}} of {{total}}' },
   atLeast: '≥{{amount}}',
   atMost: '≤{{amount}}',
   lacks: {
