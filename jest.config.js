@@ -19,6 +19,7 @@ const phone = (platform, testMatch, otherPlatform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/seed.js', '<rootDir>/test/phone.js'],
   moduleNameMapper: {
     ...alias,
+    '^(d3-(?:array|time))$': '<rootDir>/node_modules/$1/dist/$1.js',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
 });

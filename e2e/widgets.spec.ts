@@ -4,7 +4,7 @@ import { grab, stripKeys } from './support/status-bar';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-test('acceptance 4: Reordering (the widget)', async ({ page, machine }) => {
+test('acceptance 4: Reordering', async ({ page, machine }) => {
   machine.runCpu(25);
   await presetPro(page);
   await page.goto('/status-bar');
@@ -13,6 +13,8 @@ test('acceptance 4: Reordering (the widget)', async ({ page, machine }) => {
   await page.mouse.up();
   await expect.poll(() => stripKeys(page)).toEqual(['ram', 'cpu', 'netDown']);
 
+  await page.reload();
+  await expect.poll(() => stripKeys(page)).toEqual(['ram', 'cpu', 'netDown']);
   await page.goto('/widgets');
   await expect(page.getByTestId('widget-medium')).toHaveText(/^RAM %\d+%CPU %\d+%/);
   await expect(page.getByTestId('widget-small')).toHaveText(/^RAM %\d+%As of/);

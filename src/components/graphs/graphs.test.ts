@@ -1,5 +1,3 @@
-import './testing/d3-builds';
-
 import fc from 'fast-check';
 
 import { DAY, HOUR, SECOND } from '@/metrics/time';

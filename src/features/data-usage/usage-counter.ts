@@ -1,4 +1,5 @@
 import type { Database } from '@/features/database/database';
+import { createQueue } from '@/features/database/queue';
 import type { Plan } from '@/features/preferences/definitions';
 import { getPreferences, usePreferences } from '@/features/preferences/preferences';
 import { sampler, type Sampler } from '@/features/sampling/sampler';
@@ -30,7 +31,7 @@ export class UsageCounter {
   private wasOpen = false;
   private isFresh = false;
   private timer?: ReturnType<typeof setInterval>;
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createQueue();
 
   constructor(
     private readonly source: Pick<Sampler, 'onTick' | 'fetch'>,
@@ -126,12 +127,6 @@ export class UsageCounter {
   private repeat(interval: number, work: () => Promise<void>): void {
     clearInterval(this.timer);
     this.timer = setInterval(work, interval);
-  }
-
-  private inTurn(work: () => Promise<unknown>): Promise<unknown> {
-    const result = this.tail.then(work);
-    this.tail = result.catch(() => {});
-    return result;
   }
 
   private withStorage(work: (database: Database, ledger: Ledger) => Promise<void>): Promise<unknown> {

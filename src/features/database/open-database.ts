@@ -15,7 +15,9 @@ export interface OpenDatabase extends Database {
 /** Files cannot be renamed in a browser, so one is set aside by moving on to the next number. */
 const FILE_NUMBER_KEY = 'database/file-number';
 
-const SETTINGS = `PRAGMA page_size = 4096; PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA temp_store = MEMORY;
+/** The page cache holds a whole month of history, so that a range opens without going back to the file. */
+const SETTINGS = `PRAGMA page_size = 4096; PRAGMA cache_size = -12000; PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
   PRAGMA wal_autocheckpoint = 256; PRAGMA journal_size_limit = 2000000`;
 
 /** A browser has no shared memory for the write-ahead log, which then needs the file to itself. */

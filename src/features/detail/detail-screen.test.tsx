@@ -1,5 +1,3 @@
-import '@/components/graphs/testing/d3-builds';
-
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { State } from 'react-native-gesture-handler';

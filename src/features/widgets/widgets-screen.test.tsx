@@ -11,7 +11,6 @@ import { IsShowing } from '@/hooks/use-focused-store';
 
 import { WidgetsScreen } from './widgets-screen';
 
-jest.mock('@expo/ui', () => ({ Host: 'Host', Switch: 'Switch' }));
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
 jest.mock('expo-linking', () => ({ createURL: (path) => path }));
 
