@@ -79,8 +79,10 @@ export function tonesOf(color: string, scheme: ColorScheme): Tones {
   let tones = tonesByColor.get(key);
   if (!tones) {
     const { card, recessed } = THEMES[scheme];
-    const fill = withContrast(color, scheme === 'dark' ? recessed : card, 3);
-    tones = { fill, tint: withAlpha(fill, 0.2), shade: withContrast(color, recessed, 4.5) };
+    const shade = withContrast(color, recessed, 4.5);
+    // Thin lines fade on black, so there they take the text's shade.
+    const fill = scheme === 'dark' ? shade : withContrast(color, card, 3);
+    tones = { fill, tint: withAlpha(fill, 0.2), shade };
     tonesByColor.set(key, tones);
   }
   return tones;

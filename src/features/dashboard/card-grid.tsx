@@ -22,7 +22,8 @@ export function CardGrid() {
   const { t } = useTranslation();
   const hidden = usePreference('hiddenCards');
   const groups = useCardOrder().filter((group) => !hidden.includes(group));
-  const width = `${100 / useColumnCount()}%` as const;
+  const columns = useColumnCount();
+  const width = `${100 / columns}%` as const;
 
   if (groups.length === 0) {
     return (
@@ -35,7 +36,7 @@ export function CardGrid() {
     <View style={styles.grid}>
       {groups.map((group) => (
         <View key={group} style={[styles.cell, { width }]}>
-          <MetricCard group={group} />
+          <MetricCard group={group} graphHeight={columns > 2 ? 128 : 40} />
         </View>
       ))}
     </View>

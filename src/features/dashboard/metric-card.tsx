@@ -10,17 +10,21 @@ import { GROUP_ICONS } from '@/constants/icons';
 import { RADII, SPACING } from '@/constants/theme';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
 import { HelperButton, needsHelper } from '@/features/sampling/absence-notice';
-import { useLiveValue } from '@/features/sampling/live-store';
+import { useLiveValue, useReading } from '@/features/sampling/live-store';
 import { MetricSparkline } from '@/features/sampling/metric-sparkline';
 import { showReading } from '@/locales/format';
 import { METRICS, type MetricId } from '@/metrics/catalogue';
 import type { Group } from '@/metrics/kinds';
-import type { Reading } from '@/metrics/reading';
 
 import { blockerOf, headlineOf, noteOf } from './card-content';
 
+const TEXT_HEIGHT = 66;
+
+/** A browser lays out a box alone when its size does not depend on what it holds. */
+const ownSize = (height: number) => process.env.EXPO_OS === 'web' && { height, contain: 'size layout' };
+
 /** The frame is drawn once. The number, the note and the sparkline each follow the live store alone. */
-export function MetricCard({ group }: { group: Group }) {
+export function MetricCard({ group, graphHeight }: { group: Group; graphHeight: number }) {
   const { t } = useTranslation();
   const metric = useLiveValue(({ metrics }) => headlineOf(group, metrics));
   const blocker = useLiveValue(({ metrics }) => blockerOf(group, metrics));
@@ -45,13 +49,13 @@ export function MetricCard({ group }: { group: Group }) {
             {t(`metrics.absence.${blocker}`)}
           </Txt>
         ) : (
-          <>
+          <View style={[styles.readout, ownSize(TEXT_HEIGHT + graphHeight)]}>
             <Value group={group} metric={metric} />
             <Note group={group} />
             <View style={styles.graph}>
-              <MetricSparkline metric={metric} height={40} />
+              <MetricSparkline metric={metric} height={graphHeight} />
             </View>
-          </>
+          </View>
         )}
       </Tappable>
       {blocker && needsHelper(blocker) && (
@@ -65,10 +69,8 @@ export function MetricCard({ group }: { group: Group }) {
 
 function Value({ group, metric }: { group: Group; metric: MetricId }) {
   const choices = useUnitChoices();
-  const show = (reading: Reading) => showReading(reading, METRICS[metric].unit, choices);
-  const number = useLiveValue(({ metrics }) => show(metrics[metric].reading).number);
-  const unit = useLiveValue(({ metrics }) => show(metrics[metric].reading).unit);
-  return <Amount shown={{ number, unit }} testID={`value-${group}`} />;
+  const shown = showReading(useReading(metric), METRICS[metric].unit, choices);
+  return <Amount shown={shown} testID={`value-${group}`} />;
 }
 
 function Note({ group }: { group: Group }) {
@@ -85,6 +87,7 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1, padding: SPACING.lg, gap: 2, borderRadius: RADII.card },
   outlinedFace: { minHeight: 80, padding: SPACING.lg - 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: 2 },
+  readout: { flexGrow: 1, gap: 2 },
   name: { flexShrink: 1 },
   graph: { marginTop: 'auto', paddingTop: SPACING.sm },
   action: { padding: SPACING.sm, paddingTop: 0 },

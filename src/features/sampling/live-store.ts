@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { useFocusedStore } from '@/hooks/use-focused-store';
@@ -36,9 +37,16 @@ export const useLive = create<LiveState>(() => ({
   snapshots: {},
 }));
 
+function onceEach<Value>(selector: (live: LiveState) => Value): (live: LiveState) => Value {
+  let last: { live: LiveState; value: Value } | undefined;
+  return (live) => (last = last?.live === live ? last : { live, value: selector(live) }).value;
+}
+
 /** For components. The selector must return something that the store holds, or a primitive. */
 export function useLiveValue<Value>(selector: (live: LiveState) => Value): Value {
-  return useFocusedStore(useLive, selector);
+  // React asks for the value several times a tick, and some selectors format text.
+  const selectOnce = useMemo(() => onceEach(selector), [selector]);
+  return useFocusedStore(useLive, selectOnce);
 }
 
 export function useLiveMetric(metric: MetricId): LiveMetric {

@@ -2,13 +2,28 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { DashboardScreen } from '@/features/dashboard/dashboard-screen';
+import { DetailScreen } from '@/features/detail/detail-screen';
+import { DEFAULTS } from '@/features/preferences/definitions';
+import { usePreferences } from '@/features/preferences/preferences';
 import { useLive } from '@/features/sampling/live-store';
+import { createStandInHelper } from '@/features/sources/helper/testing/stand-in-helper';
 import { installFakePhone, removeNativeModule } from '@/features/sources/phone/testing/fake-phone';
 import { SECOND } from '@/metrics/time';
 
 import { samplingService } from './services/sampling';
 
 jest.mock('react-native-ble-plx', () => require('@/features/sources/bluetooth/testing/fake-ble'));
+jest.mock('@/features/sources/helper/helper-client', () => ({
+  ...jest.requireActual('@/features/sources/helper/helper-client'),
+  createHelperClient: () => mockHelper,
+}));
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn() },
+  useLocalSearchParams: () => ({ group: mockGroup }),
+  useIsFocused: () => true,
+}));
+
+let mockHelper, mockGroup;
 
 const UNAVAILABLE = /Not available on this device/;
 const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * SECOND));
@@ -27,8 +42,8 @@ async function open(element) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  // No helper runs on a phone.
-  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Connection refused.'));
+  mockHelper = createStandInHelper({ isRunning: false });
+  usePreferences.setState(DEFAULTS);
   useLive.setState(useLive.getInitialState());
   phone = installFakePhone();
 });
@@ -64,4 +79,23 @@ it('makes one native call a tick, and none once it has left the foreground', asy
   samplingService.pause();
   await pass(60);
   expect(calls()).toHaveLength(5);
+});
+
+it('graphs the phone’s own readings on a detail screen', async () => {
+  mockGroup = 'processor';
+  await open(<DetailScreen />);
+  expect(screen.getByTestId('stat-avg')).toHaveTextContent('25%');
+});
+
+it('acceptance 7: Helper unreachable, on a phone where one has answered', async () => {
+  mockGroup = 'fans';
+  mockHelper.isRunning = true;
+  await open(<DashboardScreen />);
+  expect(value('fans')).toHaveTextContent('1820 rpm');
+  await pass(1);
+  mockHelper.isRunning = false;
+  screen.unmount();
+  render(<DetailScreen />);
+  await pass(0.5);
+  expect(screen.getAllByText('Helper required')).not.toHaveLength(0);
 });

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
-import { useLive } from '@/features/sampling/live-store';
+import { useLiveValue } from '@/features/sampling/live-store';
 import { sensors } from '@/locales/en/sensors';
 import { METRIC_IDS, METRICS } from '@/metrics/catalogue';
 import { absenceOf, type Part } from '@/metrics/snapshot';
@@ -19,8 +19,8 @@ const MOST_LINES = 24;
 
 function Absent({ part }: { part: Part }) {
   const { t } = useTranslation();
-  const detail = useLive((live) => live.snapshots[part]?.missing?.[part]?.detail);
-  const reason = useLive(({ snapshots, metrics }) => {
+  const detail = useLiveValue((live) => live.snapshots[part]?.missing?.[part]?.detail);
+  const reason = useLiveValue(({ snapshots, metrics }) => {
     const snapshot = snapshots[part];
     if (snapshot) return absenceOf(snapshot, part);
     // No source claims the part, or none has answered yet.
@@ -43,7 +43,7 @@ function Absent({ part }: { part: Part }) {
 
 function RawValues({ part }: { part: Part }) {
   const { t } = useTranslation();
-  const snapshot = useLive((live) => live.snapshots[part]);
+  const snapshot = useLiveValue((live) => live.snapshots[part]);
   const lines = snapshot ? rawLines(snapshot, part) : [];
   if (lines.length === 0) return <Absent part={part} />;
   return (
