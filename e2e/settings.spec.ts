@@ -43,6 +43,7 @@ test('shortening the retention asks first', async ({ page }) => {
   await page.goto('/settings');
   const retention = page.getByLabel('Keep history for').locator('option:checked');
   await page.getByLabel('Keep history for').selectOption({ label: '7 days' });
+  await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(retention).toHaveText('30 days');

@@ -2,6 +2,7 @@ import { use, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { fitWindow } from '@/components/graphs/time-window';
+import { useStorageTrouble } from '@/features/database/storage-trouble';
 import { useHistory, type Away, type History, type Period, type Summary } from '@/features/history/history';
 import { summarizePoints } from '@/features/history/summarize';
 import { usePreference } from '@/features/preferences/preferences';
@@ -99,6 +100,7 @@ const WIDEST_GRAPH = 720;
 export function useRecording(request: Request): { recording?: Recording; hasFailed: boolean } {
   const { range, subject, zoom } = request;
   const { history, revision } = useHistory();
+  const cannotOpen = useStorageTrouble((trouble) => trouble.cannotOpen);
   const mostBuckets = Math.round(Math.min(useWindowDimensions().width, WIDEST_GRAPH) / PIXELS_PER_BUCKET);
   const beat = useBeat(RELOAD_MS[range]);
   const live = useLiveRecording(request);
@@ -109,7 +111,7 @@ export function useRecording(request: Request): { recording?: Recording; hasFail
   );
   if (live) return { recording: live, hasFailed: false };
   const recording = stored.value?.subject === subject ? stored.value : undefined;
-  return { recording, hasFailed: stored.hasFailed === true };
+  return { recording, hasFailed: cannotOpen || stored.hasFailed === true };
 }
 
 /** The lines of metrics that have one series each. */

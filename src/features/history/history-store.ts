@@ -30,8 +30,8 @@ interface Options {
   onChange(): void;
 }
 
-/** Leaves a second for the write, so that a crash costs 10 s at most. */
-const BATCH_MS = 9 * SECOND;
+/** Leaves half a second for the write, so that a crash costs 10 s at most. */
+const BATCH_MS = 9.5 * SECOND;
 /** After this many ticks with no clock, the metrics that come with one must be switched off. */
 const CLOCKLESS_TICKS = 5;
 

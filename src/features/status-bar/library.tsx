@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -30,6 +30,8 @@ export function Library() {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
+  // The groups below the fold are drawn after the screen's first frame.
+  const groups = useDeferredValue(GROUP_ORDER, GROUP_ORDER.slice(0, 1));
   const { toggle, refusedKey } = useToggle();
   const stored = usePreference('statusBar');
   const isUnlimited = useGate()('moreStatusItems');
@@ -59,7 +61,7 @@ export function Library() {
       {found.length === 0 && (
         <Notice title={t('statusBar.noMatch.title')} body={t('statusBar.noMatch.body')} />
       )}
-      {GROUP_ORDER.map((group) => {
+      {groups.map((group) => {
         const components = found.filter(({ kind }) => KINDS[kind].group === group);
         if (components.length === 0) return null;
         return (
