@@ -12,13 +12,15 @@ let native;
 beforeEach(() => {
   native = installFakePhone().native;
   native.hasUsageAccess.mockResolvedValue(true);
-  native.readUsage.mockResolvedValue({ wifi: WIFI, cellular: { rx: 0, tx: 0 }, wired: null });
+  native.readUsage.mockResolvedValue({ wifi: WIFI, cellular: { rx: 0, tx: 0 } });
 });
 
 it('gives each period’s totals, keeping a true 0 and leaving out what the system would not say', async () => {
   const period = daysAgo(1);
   expect(await systemUsage.readTotals([period])).toStrictEqual([{ wifi: WIFI, cellular: { rx: 0, tx: 0 } }]);
   expect(native.readUsage).toHaveBeenCalledWith(period.from, period.to);
+  native.readUsage.mockResolvedValue({ wifi: WIFI, cellular: null });
+  expect(await systemUsage.readTotals([period])).toStrictEqual([{ wifi: WIFI }]);
 });
 
 it('says nothing of a period that failed or that the system has forgotten', async () => {

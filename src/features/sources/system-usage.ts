@@ -6,7 +6,7 @@ import { DAY } from '@/metrics/time';
 import { deviceCounters } from './phone/native';
 import { ANDROID } from './phone/replies';
 
-/** A connection is absent where the system would not say. */
+/** A connection is absent where the system would not say, as `wired` always is. */
 export type SystemTotals = Partial<Record<'wifi' | 'cellular' | 'wired', { rx: number; tx: number }>>;
 
 /** Android's own record of traffic, which the owner opens to the app under Usage access. */
@@ -23,8 +23,8 @@ const SYSTEM_MEMORY = 89 * DAY;
 async function readPeriod(from: number, to: number): Promise<SystemTotals> {
   if (from < Date.now() - SYSTEM_MEMORY) return {};
   try {
-    const { wifi, cellular, wired } = v.parse(ANDROID.usage, await deviceCounters().readUsage(from, to));
-    return { ...(wifi && { wifi }), ...(cellular && { cellular }), ...(wired && { wired }) };
+    const { wifi, cellular } = v.parse(ANDROID.usage, await deviceCounters().readUsage(from, to));
+    return { ...(wifi && { wifi }), ...(cellular && { cellular }) };
   } catch {
     return {};
   }

@@ -81,7 +81,7 @@ export const ANDROID = {
   ]),
   battery: v.object({ cycles: v.nullish(number) }),
   bluetooth: v.object({ enabled: v.optional(v.boolean()), devices, audioDevices: devices }),
-  usage: v.object({ wifi: usage, cellular: usage, wired: usage }),
+  usage: v.object({ wifi: usage, cellular: usage }),
 };
 
 export type IosReply<Name extends keyof typeof IOS> = v.InferOutput<(typeof IOS)[Name]>;
