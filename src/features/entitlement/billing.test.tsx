@@ -9,7 +9,7 @@ import { NEVER_VERIFIED, PRODUCT_TYPES, useEntitlement } from './entitlement';
 import { isAllowed } from './gate';
 import { createLocalStorefront, type LocalAccount } from './local-storefront';
 import { createPlatformStorefront } from './platform-storefront';
-import { completePurchase, quitApp, resetStore, store } from './testing/fake-store';
+import { completePurchase, nativeStore, quitApp, resetStore, store } from './testing/fake-store';
 
 jest.mock('expo-iap/build/ExpoIapModule', () => require('./testing/fake-store').expoIapModule);
 
@@ -180,6 +180,13 @@ describe('on expo-iap', () => {
     billingService.flush();
     await pass(0);
     expect(useEntitlement.getState().verifiedAt).toBe(Date.now());
+  });
+
+  it('connects afresh after the store refused to', async () => {
+    jest.spyOn(nativeStore, 'initConnection').mockRejectedValueOnce({ code: 'billing-unavailable' });
+    const billing = await launch();
+    await expect(billing.getOffers()).rejects.toMatchObject({ trouble: 'refused' });
+    expect(await billing.getOffers()).toHaveLength(3);
   });
 
   it('finishes the transaction', async () => {

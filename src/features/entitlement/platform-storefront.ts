@@ -33,12 +33,14 @@ export function createPlatformStorefront(): Storefront {
   }
 
   async function connected<Result>(call: () => Promise<Result>): Promise<Result> {
+    let isConnected = false;
     try {
       await (connection ??= connect());
+      isConnected = true;
       return await call();
     } catch (error) {
       const trouble = troubleOf(error);
-      if (trouble === 'unreachable') connection = undefined;
+      if (!isConnected || trouble === 'unreachable') connection = undefined;
       throw new BillingError(trouble);
     }
   }
