@@ -102,10 +102,20 @@ it('stamps the Live Activity, lets it go stale, and keeps it under 4 kB', async 
   expect(Buffer.byteLength(JSON.stringify(props))).toBeLessThan(4096);
 });
 
-it('stamps the notification, keeps it ongoing and quiet, and prompts only when asked to', async () => {
+it('dates the notification by its last update, since nothing removes it once the app is killed', async () => {
+  const title = () => android.presented.get('status-mirror').content.title;
+  const notifier = createOngoingNotifier();
+  await notifier.show(strip('10%'));
+  expect(title()).toMatch(/^As of .*4.*9:41/);
+  jest.setSystemTime(new Date(2026, 2, 7, 8, 15));
+  await notifier.update(strip('20%'));
+  expect(title()).toMatch(/^As of .*7.*8:15/);
+});
+
+it('keeps the notification ongoing and quiet, and prompts only when asked to', async () => {
   await createOngoingNotifier().show(strip('10%'));
   const [{ content }] = android.presented.values();
-  expect(content).toMatchObject({ title: expect.stringMatching(/9:41/), sticky: true, sound: false });
+  expect(content).toMatchObject({ sticky: true, sound: false });
   expect(android.prompts).toBe(0);
   android.channels.clear();
   await askToNotify();

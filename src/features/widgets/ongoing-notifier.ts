@@ -48,6 +48,7 @@ export function createOngoingNotifier(): Notifier {
     await scheduleNotificationAsync({
       identifier: NAME,
       content: {
+        // expo-notifications cannot set a timeout, so after a kill only this shows that the numbers are old.
         title: asOf(Date.now()),
         body: items.map(({ label, text }) => `${label} ${text}`).join(' · '),
         sticky: true,
