@@ -7,7 +7,7 @@ import { deviceCounters } from './phone/native';
 import { ANDROID } from './phone/replies';
 
 /** A connection is absent where the system would not say, as `wired` always is. */
-export type SystemTotals = Partial<Record<'wifi' | 'cellular' | 'wired', { rx: number; tx: number }>>;
+type SystemTotals = Partial<Record<'wifi' | 'cellular' | 'wired', { rx: number; tx: number }>>;
 
 /** Android's own record of traffic, which the owner opens to the app under Usage access. */
 export interface SystemUsage {

@@ -15,7 +15,7 @@ interface HeldDay extends SyncRecord {
   day: number;
 }
 
-export interface HistoryChanges {
+interface HistoryChanges {
   writes: SyncRecord[];
   removals: string[];
   /** Some of this device's days have no room. */

@@ -7,7 +7,7 @@ import type { Absence } from '@/metrics/reading';
 
 import { androidAccess } from './access';
 
-export interface ConnectedDevice {
+interface ConnectedDevice {
   id: string;
   name?: string | null;
   /** Only a Low Energy connection can be asked for its battery level. */
