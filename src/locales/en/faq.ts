@@ -12,7 +12,7 @@ export const faq = {
   entries: {
     missing: entry(
       'Why is a reading missing or not available?',
-      'The app shows only what the system tells it. iOS gives apps no processor temperature, graphics load, fan speed, disk activity or battery health, and on Android it depends on the maker. A dash means that a sensor gave no value, or an impossible one. Sensors, in Settings, shows what each source last returned and why.',
+      'The app shows only what the system tells it. Phones give apps no fan speed, disk activity or battery health. iOS also keeps back processor temperature and graphics load, and on Android those two depend on the maker. A dash means that a sensor gave no value, or an impossible one. Sensors, in Settings, shows what each source last returned and why.',
     ),
     gaps: entry(
       'Why do my graphs have gaps?',
@@ -24,7 +24,7 @@ export const faq = {
     ),
     closed: entry(
       'Is data counted while the app is closed?',
-      'Yes. The system keeps counting, and the app adds the difference the next time it looks. A stretch that spans midnight is shared between the days by time and marked as an estimate. If a restart or a reset counter may have hidden some traffic, the total says “at least”.',
+      'Yes. The system keeps counting, and the app adds the difference the next time it looks. A stretch that spans midnight is shared between the days by time and marked as an estimate. If a restart or a reset counter may have hidden some traffic, the total says “at least”. On Android 12 and later, Wi-Fi and cellular are each counted from the first time the app sees them connected, unless you allow Usage access.',
     ),
     helper: entry(
       'What is the helper, and why is it required?',
@@ -33,6 +33,10 @@ export const faq = {
     androidCpu: entry(
       'Why is processor load an estimate on Android?',
       'Android does not let apps read processor time. Where the phone tells how long its cores were idle, the app works out the load from that. Otherwise it shows the clock speed under that name, since a fast clock is not the same as a busy processor.',
+    ),
+    androidRates: entry(
+      'Why do network rates update only every 2 seconds on Android?',
+      'Android 13 and later can repeat their traffic figures for a second after being asked. Reading them every second would show no traffic and then twice as much, so the app waits for fresh ones. No data goes uncounted.',
     ),
     temperature: entry(
       'Why do I see a thermal state and no temperature?',
@@ -56,15 +60,15 @@ export const faq = {
     ),
     cost: entry(
       'Does the app drain my battery?',
-      'Sampling stops when you leave the app. To make it lighter while it is open, give a metric a slower refresh rate or switch it off in Settings. A metric that is off is not read.',
+      'Sampling stops when you leave the app. To make it lighter while it is open, give a metric a slower refresh rate or switch it off in Settings. A metric that is off is not read, except that data usage, which has its own switch, still reads the network counters.',
     ),
     widgets: entry(
       'Why is a widget not up to date?',
-      'The system decides when an app may refresh in the background: every 15 minutes at best, and often much less, above all on iOS or offline. Each widget says when its readings were taken, and opening the app updates it.',
+      'The system decides when an app may refresh in the background: every 15 minutes at best, and often much less, above all on iOS or offline. Each widget says when its readings were taken, and opening the app updates it. The status bar’s notification or Live Activity also says when it was last updated.',
     ),
     history: entry(
       'How long is history kept, and how do I delete it?',
-      'Single samples are kept for 2 hours, and an hourly minimum, average and maximum for 30 days, or 7 if you choose. In Settings you can delete the history of one metric or of all. With iCloud sync on, that also deletes it on your other synced devices. Data usage is kept for 13 months and deleted separately.',
+      'Single samples are kept for 2 hours, and an hourly minimum, average and maximum for 30 days, or 7 if you choose. In Settings you can delete the history of one metric or of all. With iCloud sync on, that also deletes it on your other synced devices, except for disk space and Bluetooth, which are never synced. Data usage is kept for 13 months and deleted separately.',
     ),
     privacy: entry(
       'Who can see my data?',
@@ -92,7 +96,7 @@ export const faq = {
     ),
     cancel: entry(
       'How do I cancel a subscription, and what do I lose?',
-      'Open Become Pro and tap Manage subscription, which leads to the store. Refunds are the store’s to give too. Pro lasts until the end of the paid period. After that your settings and history are kept, and Pro items are hidden until you have Pro again.',
+      'In Settings, tap “Pro is active” and then Manage subscription, which leads to the store. Refunds are the store’s to give too. Pro lasts until the end of the paid period. After that your settings and history are kept, and Pro items are hidden until you have Pro again.',
     ),
   },
   privacy: {
@@ -115,7 +119,7 @@ export const faq = {
       ),
       permissions: section(
         'Permissions',
-        'Bluetooth is used to read the batteries of devices that are already connected, never to scan. Notifications mirror your status bar, if you switch that on. On Android, Usage access is optional and gives exact data totals.',
+        'Bluetooth is used to read the batteries of devices that are already connected, never to scan. Notifications mirror your status bar, if you switch that on. On Android, Usage access is optional and gives exact totals for Wi-Fi and cellular.',
       ),
       helper: section(
         'The helper',
