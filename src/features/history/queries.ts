@@ -23,16 +23,24 @@ export interface View {
 
 /** The most time that one sample stands for: the slowest rate, and a late reply. */
 const LONGEST_SPAN_MS = MINUTE;
+const USUAL_RATE_MS = 2.5 * SECOND;
 const SLOWEST_RATE_MS = 30 * SECOND;
 
-/** The raw samples taken in a period, oldest first, of one series or of all. */
-async function tracksIn(view: View, period: Period, only?: SeriesId): Promise<Track[]> {
-  const isWanted = (series: SeriesId) => !only || keyOf(series) === keyOf(only);
+type Filter = (series: SeriesId) => boolean;
+
+const EVERY: Filter = () => true;
+
+/** The raw samples taken in a period, oldest first. */
+async function tracksIn(view: View, period: Period, isWanted = EVERY): Promise<Track[]> {
   const [from, to] = [Math.max(period.from, view.now - RAW_MS), period.to];
   const stored = (await readSeries(view.sql, view.device)).filter(isWanted);
-  const runs = stored[0] && (await readRuns(view.sql, { from, to }, only && stored[0].id));
+  const runs = await readRuns(
+    view.sql,
+    { from, to },
+    stored.map(({ id }) => id),
+  );
   const tracks = new Map<string, Track>(
-    stored.map((series) => [keyOf(series), { ...nameOf(series), points: runs?.get(series.id) ?? [] }]),
+    stored.map((series) => [keyOf(series), { ...nameOf(series), points: runs.get(series.id)! }]),
   );
   for (const track of view.pending.filter(isWanted)) {
     const written = tracks.get(keyOf(track))?.points ?? [];
@@ -43,9 +51,8 @@ async function tracksIn(view: View, period: Period, only?: SeriesId): Promise<Tr
   return [...tracks.values()].filter(({ points }) => points.length > 0);
 }
 
-async function rollupsIn(view: View, { from, to }: Period, only?: SeriesId) {
-  const all = await readSeries(view.sql, view.device);
-  const series = all.filter((stored) => !only || keyOf(stored) === keyOf(only));
+async function rollupsIn(view: View, { from, to }: Period, isWanted = EVERY) {
+  const series = (await readSeries(view.sql, view.device)).filter(isWanted);
   const kept = { from: Math.max(from, view.now - view.retentionMs), to };
   const ids = series.map(({ id }) => id);
   return { series, rollups: await readRollups(view.sql, kept, ids) };
@@ -59,12 +66,13 @@ export async function summarize(
   mostBuckets: number,
 ): Promise<Summary> {
   const { from, to } = period;
+  const isWanted: Filter = (other) => keyOf(other) === keyOf(series);
   const wholeHours = { from: hourOf(from) * HOUR, to: (hourOf(to) + 1) * HOUR + LONGEST_SPAN_MS };
-  const points = (await tracksIn(view, wholeHours, series))[0]?.points ?? [];
+  const points = (await tracksIn(view, wholeHours, isWanted))[0]?.points ?? [];
   const counts = new Map<number, number>();
   for (const { at } of points) counts.set(hourOf(at), (counts.get(hourOf(at)) ?? 0) + 1);
 
-  const { rollups } = await rollupsIn(view, period, series);
+  const { rollups } = await rollupsIn(view, period, isWanted);
   const needed = rollups.filter(({ hour, count, at, span }) => {
     const remaining = counts.get(hour) ?? 0;
     const lacksOnlyEarlier = remaining > 0 && hour * HOUR < from && from >= view.now - RAW_MS;
@@ -109,9 +117,15 @@ export async function listSeries(view: View): Promise<NamedSeries[]> {
   return [...new Map(all.map((series) => [keyOf(series), nameOf(series)])).values()];
 }
 
-/** The last samples of each series, as far back as a sparkline at the slowest rate reaches. */
+/** The last samples of each series. Most fill up from the last minutes, and only slower ones look further back. */
 export async function lastTracks(view: View): Promise<Track[]> {
-  const from = (await lastRunAt(view.sql, view.now)) - LIVE_POINTS * SLOWEST_RATE_MS;
-  const tracks = await tracksIn(view, { from, to: view.now });
-  return tracks.map((track) => ({ ...track, points: track.points.slice(-LIVE_POINTS) }));
+  const end = await lastRunAt(view.sql, view.now);
+  const tracks = new Map<string, Track>();
+  const isShort: Filter = (series) => (tracks.get(keyOf(series))?.points.length ?? 0) < LIVE_POINTS;
+  for (const interval of [USUAL_RATE_MS, SLOWEST_RATE_MS]) {
+    for (const track of await tracksIn(view, { from: end - LIVE_POINTS * interval, to: view.now }, isShort)) {
+      tracks.set(keyOf(track), { ...track, points: track.points.slice(-LIVE_POINTS) });
+    }
+  }
+  return [...tracks.values()];
 }

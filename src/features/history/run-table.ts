@@ -28,8 +28,7 @@ function pack(points: readonly Point[]): [at: number, text: string][] {
   return runs.map(({ end, numbers }) => [end, numbers.join()]);
 }
 
-function unpack(end: number, text: string): Point[] {
-  const numbers = text.split(',').map(Number);
+function unpack(end: number, numbers: number[]): Point[] {
   if (numbers.length % 3 !== 0 || numbers.some(Number.isNaN)) return [];
   const points: Point[] = [];
   for (let index = numbers.length - 3, at = end; index >= 0; index -= 3) {
@@ -49,19 +48,18 @@ export function writeRuns(sql: Sql, batch: readonly SeriesPoints[]): Promise<voi
   );
 }
 
-/** The samples taken in a period, by series: of one series if it is given, else of all. */
-export async function readRuns(sql: Sql, { from, to }: Period, only?: number): Promise<Map<number, Point[]>> {
-  const rows = await sql.all<{ at: number; series: number; points: string }>(
-    `SELECT at, series, points FROM runs WHERE key >= (? << 16) AND key < (? << 16)
-     ${only === undefined ? '' : 'AND series = ?'} ORDER BY key`,
-    [from, to + LONGEST_RUN_MS + 1, ...(only === undefined ? [] : [only])],
+/** The samples of some series in a period. They come as one text, which costs a fraction of a row each. */
+export async function readRuns(sql: Sql, { from, to }: Period, series: readonly number[]) {
+  const [row] = await sql.all<{ runs: string | null }>(
+    `SELECT group_concat((key & 65535) || ',' || (key >> 16) || ',' || points, ';') AS runs FROM runs
+     WHERE key >= (? << 16) AND key < (? << 16) AND key & 65535 IN (${series.join()})`,
+    [from, to + LONGEST_RUN_MS + 1],
   );
-  const found = new Map<number, Point[]>();
-  for (const row of rows) {
-    const points = found.get(row.series) ?? [];
-    found.set(row.series, points);
-    for (const point of unpack(row.at, row.points))
-      if (point.at >= from && point.at <= to) points.push(point);
+  const found = new Map(series.map((id): [number, Point[]] => [id, []]));
+  for (const run of row?.runs?.split(';') ?? []) {
+    const [id, end, ...numbers] = run.split(',').map(Number);
+    const points = found.get(id!);
+    for (const point of unpack(end!, numbers)) if (point.at >= from && point.at <= to) points?.push(point);
   }
   return found;
 }
