@@ -13,6 +13,8 @@ const light = {
   /** The chosen part of a recessed control. */
   thumb: '#ffffff',
   hairline: '#e7e1d0',
+  /** A control that is off, at 3:1. */
+  faint: '#949680',
   text: '#283618',
   quiet: '#4c562c',
   good: '#547133',
@@ -33,6 +35,7 @@ const dark: Theme = {
   recessed: '#1f1f1f',
   thumb: '#3a3a3a',
   hairline: '#2b2b2b',
+  faint: '#6b6b6b',
   text: '#f2f2f2',
   quiet: '#9c9c9c',
   good: '#aac987',

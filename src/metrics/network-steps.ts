@@ -40,9 +40,7 @@ export interface NetworkStep {
   baseline: NetworkBaseline;
   rebooted: boolean;
   links: { link: Link; rx: CounterStep; tx: CounterStep }[];
-  /** A counted interface went away or was recreated, taking its last bytes with it. */
-  lostLink: boolean;
-  /** The types of those interfaces. */
+  /** The types of the counted interfaces that went away or were recreated, taking their last bytes with them. */
   lostLinks: LinkType[];
 }
 
@@ -116,5 +114,5 @@ export function stepNetwork(
     if (gone.present) lostLinks.push(gone.type);
     kept.push({ ...gone, present: false });
   }
-  return { baseline: { clock, links: kept }, rebooted, links, lostLink: lostLinks.length > 0, lostLinks };
+  return { baseline: { clock, links: kept }, rebooted, links, lostLinks };
 }

@@ -30,6 +30,8 @@ export interface Point {
   value: number;
 }
 
+export const NO_POINTS: readonly Point[] = [];
+
 /** The time that a sample, or a summary of several, covers. */
 type Stretch = Pick<Point, 'at' | 'span'>;
 

@@ -16,6 +16,20 @@ export interface GraphControls {
   reset(): void;
 }
 
+/** The keys besides the arrows. */
+export function graphKeys(controls: GraphControls) {
+  return {
+    PageDown: () => controls.step(-10),
+    PageUp: () => controls.step(10),
+    Home: () => controls.step(-Infinity),
+    End: () => controls.step(Infinity),
+    '+': () => controls.zoom(2),
+    '=': () => controls.zoom(2),
+    '-': () => controls.zoom(0.5),
+    Escape: () => controls.reset(),
+  };
+}
+
 const SLOP = 6;
 const HOLD_MS = 220;
 

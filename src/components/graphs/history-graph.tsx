@@ -2,19 +2,19 @@ import { max } from 'd3-array';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 
+import { sliderProps } from '@/components/ui/input-props';
 import type { NumberUnit, UnitChoices } from '@/metrics/units';
 
 import { valueAxis } from './axes';
-import { graphGesture, type GraphControls } from './graph-controls';
+import { graphGesture, graphKeys, type GraphControls } from './graph-controls';
 import { markAt, middleOf, overlapOf, stopAt, type Gap, type Line, type Stop } from './marks';
 import { CursorDot, CursorRule } from './plot-cursor';
 import { GapShades, TIME_AXIS_HEIGHT, TimeGuides, ValueGuides, type Zone } from './plot-guides';
 import { OVERHANG, PLOT_HEIGHT, PlotLines, plotY } from './plot-lines';
+import { PlotMotion } from './plot-motion';
 import { lengthOf, panWindow, zoomWindow, type TimeWindow } from './time-window';
-import { useDesktopInput } from './use-desktop-input';
-import { usePlotMotion } from './use-plot-motion';
+import { useMouse } from './use-mouse';
 
 interface Props {
   /** One line, or two that mirror each other. */
@@ -43,7 +43,6 @@ interface Props {
 
 /** How many pixels from a lone dot still count as on it. */
 const REACH = 3;
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function HistoryGraph(props: Props) {
   const { lines, gaps, stops, zones, unit, choices, view, shortest, isZoomed, isLive, cursor } = props;
@@ -77,25 +76,19 @@ export function HistoryGraph(props: Props) {
       if (isZoomed && stop === cursor) onMove((now) => panWindow(now, Math.sign(count) / 4));
     },
   };
-  useDesktopInput(surface, controls);
+  useMouse(surface, controls);
 
   return (
     <GestureDetector gesture={graphGesture(controls)} touchAction="pan-y">
       <View
         ref={surface}
         testID="graph"
-        accessible
-        tabIndex={0}
-        role="slider"
+        {...sliderProps(controls.step, graphKeys(controls))}
         aria-label={summary}
         aria-valuemin={0}
         aria-valuemax={stops.length}
         aria-valuenow={index < 0 ? stops.length : index + 1}
         aria-valuetext={cursorText}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={(event) =>
-          controls.step(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
         onLayout={(event) => setFullWidth(event.nativeEvent.layout.width)}
         style={styles.surface}
       >
@@ -141,15 +134,14 @@ function Plot({
   glides,
 }: PlotProps) {
   const axis = useValueAxis(lines, unit, choices);
-  const motion = usePlotMotion(subject, glides ? view : undefined, width);
   return (
     <View aria-hidden style={styles.layers}>
       <ValueGuides axis={axis} zones={zones} width={width} />
       <View style={[styles.clip, { width: width + OVERHANG }]}>
-        <Animated.View style={motion}>
+        <PlotMotion subject={subject} liveView={glides ? view : undefined} width={width}>
           <GapShades gaps={gaps} view={view} width={width} />
           <PlotLines lines={lines} view={view} axis={axis} width={width} />
-        </Animated.View>
+        </PlotMotion>
       </View>
       <TimeGuides view={view} width={width} />
       {cursor && cursorX !== undefined && overlapOf(cursor, view) > 0 && (

@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Txt } from '@/components/ui/txt';
+import { Note } from '@/components/ui/txt';
 import { withAlpha } from '@/constants/color';
 import { SPACING, useColors } from '@/constants/theme';
 
@@ -25,9 +25,9 @@ export const TIME_AXIS_HEIGHT = 20;
 
 function AxisLabel({ text, style }: { text: string; style: object }) {
   return (
-    <Txt variant="caption" tone="quiet" maxFontSizeMultiplier={1.1} style={[styles.label, style]}>
+    <Note maxFontSizeMultiplier={1.1} style={[styles.label, style]}>
       {text}
-    </Txt>
+    </Note>
   );
 }
 

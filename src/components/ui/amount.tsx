@@ -1,9 +1,9 @@
-import type { Shown } from '@/locales/format';
+import type { ReactNode } from 'react';
 
 import { Txt, type TextVariant } from './txt';
 
 interface Props {
-  shown: Shown;
+  shown: { number: ReactNode; unit: ReactNode };
   variant?: TextVariant;
   testID?: string;
 }
@@ -13,7 +13,7 @@ export function Amount({ shown, variant = 'number', testID }: Props) {
   return (
     <Txt variant={variant} testID={testID} numberOfLines={1} adjustsFontSizeToFit>
       {shown.number}
-      <Txt variant="strong" tone="quiet">
+      <Txt variant="strong" tone="quiet" maxFontSizeMultiplier={1.3}>
         {shown.unit}
       </Txt>
     </Txt>

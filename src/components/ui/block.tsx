@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
-import { Txt } from './txt';
+import { Note, Txt } from './txt';
 
 interface Props {
   label: string;
@@ -20,11 +20,7 @@ export function Block({ label, note, children }: Props) {
         {label}
       </Txt>
       {children}
-      {note ? (
-        <Txt variant="caption" tone="quiet">
-          {note}
-        </Txt>
-      ) : null}
+      <Note>{note}</Note>
     </View>
   );
 }

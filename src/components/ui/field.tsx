@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONTS, RADII, SPACING, useColors } from '@/constants/theme';
 
-import { Txt } from './txt';
+import { MOST_TEXT_SCALE, scaledText, Txt } from './txt';
 
 interface Props extends TextInputProps {
   label: string;
@@ -29,15 +29,19 @@ export function Field({ label, icon: Icon, error, ...input }: Props) {
           placeholderTextColor={colors.quiet}
           autoCapitalize="none"
           autoCorrect={false}
-          style={[
-            styles.input,
-            Icon && styles.afterIcon,
-            {
-              color: colors.text,
-              backgroundColor: colors.recessed,
-              borderColor: error ? colors.danger : colors.recessed,
-            },
-          ]}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+          style={scaledText(
+            [
+              styles.input,
+              Icon && styles.afterIcon,
+              {
+                color: colors.text,
+                backgroundColor: colors.recessed,
+                borderColor: error ? colors.danger : colors.recessed,
+              },
+            ],
+            MOST_TEXT_SCALE,
+          )}
           {...input}
         />
         {Icon && <Icon size={18} color={colors.quiet} style={styles.icon} />}

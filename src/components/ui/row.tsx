@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TARGET, useColors } from '@/constants/theme';
 
 import { Tappable, type TappableProps } from './tappable';
-import { Txt } from './txt';
+import { Note, Txt } from './txt';
 
 export interface RowProps {
   label: string;
@@ -24,11 +24,7 @@ export function Row({ label, note, icon: Icon, iconColor, children }: RowProps) 
       {Icon && <Icon size={20} color={iconColor ?? colors.quiet} />}
       <View style={styles.words}>
         <Txt>{label}</Txt>
-        {note ? (
-          <Txt variant="caption" tone="quiet">
-            {note}
-          </Txt>
-        ) : null}
+        <Note>{note}</Note>
       </View>
       {children}
     </View>

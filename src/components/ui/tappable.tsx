@@ -1,9 +1,10 @@
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { DURATION } from '@/constants/theme';
 
 import { tapHaptic } from './haptics';
+import { keyProps } from './input-props';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -18,15 +19,7 @@ export function Tappable({ onPress, style, role = 'button', disabled, ...rest }:
   const shrink = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   // react-native-web gives the space bar to buttons alone; switches, radios and tabs need it too.
-  const keys = Platform.OS === 'web' &&
-    role !== 'button' && {
-      onKeyDown: (event: KeyboardEvent) => {
-        if (event.key !== ' ' || disabled) return;
-        event.preventDefault();
-        onPress();
-      },
-    };
-
+  const keys = role !== 'button' && !disabled && keyProps({ ' ': onPress });
   return (
     <AnimatedPressable
       role={role}

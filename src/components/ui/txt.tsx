@@ -1,5 +1,6 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
+import { PAGE_TEXT_SCALE } from '@/constants/page-text-scale';
 import { TEXT_STYLES, useColors } from '@/constants/theme';
 
 export type TextVariant = keyof typeof TEXT_STYLES;
@@ -9,15 +10,32 @@ interface Props extends TextProps {
   tone?: 'text' | 'quiet' | 'good' | 'danger' | 'page';
 }
 
-export function Txt({ variant = 'label', tone = 'text', style, ...rest }: Props) {
+export const MOST_TEXT_SCALE = 2;
+
+/** Titles and big numbers start large, so they grow less than body text does. */
+const mostScaleOf = (variant: TextVariant) => (TEXT_STYLES[variant].fontSize >= 26 ? 1.3 : MOST_TEXT_SCALE);
+
+/** Does in a browser what a phone does by itself. */
+export function scaledText(style: StyleProp<TextStyle>, mostScale: number): StyleProp<TextStyle> {
+  const scale = Math.min(PAGE_TEXT_SCALE, mostScale);
+  if (scale === 1) return style;
+  const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  return [style, { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale }];
+}
+
+export function Txt({ variant = 'label', tone = 'text', maxFontSizeMultiplier, style, ...rest }: Props) {
   const colors = useColors();
-  const base = TEXT_STYLES[variant];
+  const mostScale = maxFontSizeMultiplier ?? mostScaleOf(variant);
   return (
     <Text
-      // Titles and big numbers start large, so they grow less than body text does.
-      maxFontSizeMultiplier={base.fontSize >= 26 ? 1.3 : 2}
-      style={[base, { color: colors[tone] }, style]}
+      maxFontSizeMultiplier={mostScale}
+      style={scaledText([TEXT_STYLES[variant], { color: colors[tone] }, style], mostScale)}
       {...rest}
     />
   );
+}
+
+/** Small print. With nothing to say it takes no room. */
+export function Note(props: TextProps) {
+  return props.children ? <Txt variant="caption" tone="quiet" {...props} /> : null;
 }

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { SPACING } from '@/constants/theme';
 import { useCardOrder } from '@/features/preferences/card-order';
 import { usePreference } from '@/features/preferences/preferences';
+import { useTextRoom } from '@/hooks/use-text-scale';
 
 import { MetricCard } from './metric-card';
 
-/** Large text needs wider cards, so it counts as a narrower window. */
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const room = width / Math.max(1, fontScale);
+  const room = useTextRoom();
   if (room < 290) return 1;
   return room < 600 ? 2 : room < 900 ? 3 : 4;
 }

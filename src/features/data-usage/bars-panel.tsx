@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
 
 import type { Totals } from './buckets';
@@ -36,9 +36,7 @@ export function BarsPanel({ label, bars, whole, nameOf, tickOf }: Props) {
   return (
     <>
       <View style={styles.chart}>
-        <Txt variant="caption" tone="quiet">
-          {peak > 0 ? t('usage.peak', { amount: formatBytes(peak) }) : t('usage.noTraffic')}
-        </Txt>
+        <Note>{peak > 0 ? t('usage.peak', { amount: formatBytes(peak) }) : t('usage.noTraffic')}</Note>
         <UsageBars
           label={label}
           bars={bars}
@@ -49,9 +47,7 @@ export function BarsPanel({ label, bars, whole, nameOf, tickOf }: Props) {
         />
         <View aria-hidden style={styles.row}>
           {[0, Math.floor(bars.length / 2), bars.length - 1].map((index) => (
-            <Txt key={index} variant="caption" tone="quiet">
-              {tickOf(index)}
-            </Txt>
+            <Note key={index}>{tickOf(index)}</Note>
           ))}
         </View>
       </View>

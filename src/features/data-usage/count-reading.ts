@@ -22,8 +22,11 @@ const DIRECTIONS = [
 const connectionOf = (type: LinkType): Connection =>
   type === 'wifi' || type === 'cellular' ? type : 'wired';
 
-/** Counts what moved since the ledger's last reading. `wasOpen`: the app was in front all that time. */
-export function countReading(ledger: Ledger, reading: NetworkReading, wasOpen: boolean): void {
+/**
+ * Counts what moved since the ledger's last reading. `wasOpen`: the app was in front all that time.
+ * True if a counter fell or went, so that the bytes which wait to be saved could not be counted again.
+ */
+export function countReading(ledger: Ledger, reading: NetworkReading, wasOpen: boolean): boolean {
   const { state } = ledger;
   const { at, clock, network } = reading;
   const { baseline, lastAt = at } = state;
@@ -36,6 +39,10 @@ export function countReading(ledger: Ledger, reading: NetworkReading, wasOpen: b
   state.since ??= at;
   state.baseline = step.baseline;
   state.lastAt = at;
+  const fell = step.links.some(
+    ({ link, rx, tx }) => link.counted && [rx.outcome, tx.outcome].includes('reset'),
+  );
+  return fell || step.rebooted || step.lostLinks.length > 0;
 }
 
 function countStep(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { withAlpha } from '@/constants/color';
 import { RADII, SPACING, useColors } from '@/constants/theme';
 import { formatNumber, formatTime } from '@/locales/format';
@@ -25,11 +25,7 @@ function Figure({ label, value, note, testID }: FigureProps) {
       <Txt variant="heading" testID={testID}>
         {value}
       </Txt>
-      {note ? (
-        <Txt variant="caption" tone="quiet">
-          {note}
-        </Txt>
-      ) : null}
+      <Note>{note}</Note>
     </View>
   );
 }
@@ -95,14 +91,14 @@ export function PlanMeter({ status, since }: { status: PlanStatus; since: number
         />
       </View>
       {(figure || since > status.startsAt) && (
-        <Txt variant="caption" tone="quiet">
+        <Note>
           {figure
             ? t('usage.plan.fromFigure', {
                 amount: formatBytes(figure.bytes),
                 time: formatTime(figure.at, 'dayAndTime'),
               })
             : t('usage.plan.partCycle')}
-        </Txt>
+        </Note>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { PLAN_CONNECTIONS } from '@/features/preferences/definitions';
 import { setPreference, usePreference } from '@/features/preferences/preferences';
 import { systemUsage } from '@/features/sources/system-usage';
@@ -94,9 +94,7 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
         />
       </Block>
       <Field {...field('figure')} placeholder={t('usage.form.figureHint')} />
-      <Txt variant="caption" tone="quiet">
-        {t('usage.form.figureNote')}
-      </Txt>
+      <Note>{t('usage.form.figureNote')}</Note>
       {saved && figureBytes !== undefined && (
         <Button
           label={t('usage.form.dropFigure', { amount: formatBytes(figureBytes) })}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/row';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
 import { usePreference } from '@/features/preferences/preferences';
 import { formatTime } from '@/locales/format';
@@ -25,21 +25,13 @@ function Total({ period, totals }: { period: 'today' | 'month'; totals?: Totals 
         {t(`usage.${period}`)}
       </Txt>
       <Txt variant="number" testID={`usage-${period}`}>
-        {totals?.all.atLeast && (
-          <Txt variant="caption" tone="quiet">
-            {t('usage.atLeastPrefix')}
-          </Txt>
-        )}
+        {totals?.all.atLeast && <Note>{t('usage.atLeastPrefix')}</Note>}
         {number}
         <Txt variant="strong" tone="quiet">
           {unit}
         </Txt>
       </Txt>
-      {totals?.estimated && (
-        <Txt variant="caption" tone="quiet">
-          {t('usage.estimated')}
-        </Txt>
-      )}
+      {totals?.estimated && <Note>{t('usage.estimated')}</Note>}
     </View>
   );
 }
@@ -61,9 +53,7 @@ export function TotalsCard({ summary, note }: { summary?: UsageSummary; note?: s
         <Total period="today" totals={summary?.today} />
         <Total period="month" totals={summary?.month} />
       </View>
-      <Txt variant="caption" tone="quiet">
-        {note ?? notes?.filter(Boolean).join(' ')}
-      </Txt>
+      <Note>{note ?? notes?.filter(Boolean).join(' ')}</Note>
       {summary?.plan && <PlanMeter status={summary.plan} since={summary.since} />}
       <LinkRow
         label={t(plan ? 'usage.plan.edit' : 'usage.plan.setUp')}

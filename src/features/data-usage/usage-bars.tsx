@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { tapHaptic } from '@/components/ui/haptics';
+import { sliderProps } from '@/components/ui/input-props';
 import { useColors } from '@/constants/theme';
 
 import { CONNECTIONS, type Totals } from './buckets';
@@ -22,8 +23,6 @@ interface Props {
 const HEIGHT = 96;
 const STUB = 2;
 const CORNER = 1.5;
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** One path for each connection and one for the empty bars, however many bars there are. */
 function barPaths(bars: readonly Totals[], peak: number, slot: number) {
@@ -63,28 +62,16 @@ export function UsageBars({ label, bars, peak, chosen, valueText, onChoose }: Pr
     tapHaptic();
     onChoose(index === chosen ? undefined : index);
   };
-  const keys = Platform.OS === 'web' && {
-    onKeyDown: (event: KeyboardEvent) => {
-      const step = KEY_STEPS[event.key];
-      if (!step) return;
-      event.preventDefault();
-      move(step);
-    },
-  };
-
   return (
     <Pressable
-      role="slider"
+      {...sliderProps(move)}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={bars.length}
       aria-valuenow={(chosen ?? -1) + 1}
       aria-valuetext={valueText}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => move(nativeEvent.actionName === 'increment' ? 1 : -1)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onPress={onPress}
-      {...keys}
     >
       <View aria-hidden style={styles.picture}>
         <Svg width="100%" height={HEIGHT}>

@@ -102,6 +102,18 @@ test('bytes that were shown but not saved, and bytes moved while closed, count o
   expect(today()).toMatchObject({ total: 120, atLeast: false });
 });
 
+test('bytes from before a reset outlast a crash just after it', async () => {
+  const { tick } = await launch();
+  device.move('wlan0', 100);
+  tick();
+  device.reset('wlan0', 1);
+  tick();
+  await pass(0);
+  kill();
+  await launch();
+  expect(today()).toMatchObject({ total: 100, atLeast: false });
+});
+
 test('a background refresh beside the app counts nothing twice', async () => {
   const app = await launch();
   const refresh = create();

@@ -1,9 +1,9 @@
 import type { Database } from '@/features/database/database';
-import { createQueue } from '@/features/database/queue';
 import type { Plan } from '@/features/preferences/definitions';
 import { getPreferences, usePreferences } from '@/features/preferences/preferences';
 import { sampler, type Sampler } from '@/features/sampling/sampler';
 import { systemUsage, type SystemUsage } from '@/features/sources/system-usage';
+import { createQueue } from '@/metrics/queue';
 import type { Absence } from '@/metrics/reading';
 import { absenceOf, type Snapshot } from '@/metrics/snapshot';
 import { MINUTE, SECOND } from '@/metrics/time';
@@ -147,8 +147,8 @@ export class UsageCounter {
     if (!getPreferences().countUsage) return;
     const { clock, network } = snapshot;
     if (!clock || !network) this.absence = absenceOf(snapshot, 'network');
-    else if (this.ledger) countReading(this.ledger, { at, clock, network }, this.wasOpen);
-    else this.early ??= { at, clock, network };
+    else if (!this.ledger) this.early ??= { at, clock, network };
+    else if (countReading(this.ledger, { at, clock, network }, this.wasOpen)) void this.save();
     this.wasOpen = this.isInFront && network !== undefined;
     this.isFresh = true;
     this.publish();

@@ -1,5 +1,6 @@
+import { createQueue } from '@/metrics/queue';
+
 import type { Database, Sql } from './database';
-import { createQueue } from './queue';
 
 /** Runs one connection's calls in turn, so that no statement lands inside another caller's transaction. */
 export function serialDatabase(connection: Sql): Database {

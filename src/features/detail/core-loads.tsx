@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Block } from '@/components/ui/block';
 import { Card } from '@/components/ui/card';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { RADII, SPACING, useColors } from '@/constants/theme';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveMetric, type LiveSource } from '@/features/sampling/live-store';
@@ -43,9 +43,7 @@ export function CoreLoads() {
             {cores.map((core) => (
               <View key={core.id} accessible style={styles.core}>
                 <View style={styles.words}>
-                  <Txt variant="caption" tone="quiet">
-                    {t('detail.processor.core', { id: numberOf(core) })}
-                  </Txt>
+                  <Note>{t('detail.processor.core', { id: numberOf(core) })}</Note>
                   <Txt variant="strong">{textOf(core)}</Txt>
                 </View>
                 <View style={[styles.track, { backgroundColor: recessed }]}>

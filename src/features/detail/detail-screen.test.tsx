@@ -149,6 +149,17 @@ test('a battery that gives no capacities has an unknown health', async () => {
   await expectText('battery-health', 'Unknown');
 });
 
+test('a fan that has only a history does not show the speed of another', async () => {
+  const live = { reading: 1820, points: trail([1820]) };
+  setLive({ fan: { ...live, sources: [{ id: 'a', label: 'Case', ...live }] } });
+  history.seriesOf = async () => [{ metric: 'fan', sourceId: 'b', label: 'Dock' }];
+  await open('fans');
+  await expectText('reading-fan', '1820 rpm');
+  fireEvent.press(screen.getByText('Dock'));
+  await expectText('reading-fan', '—');
+  await expectText('stat-max', '—');
+});
+
 test('a failed read is not shown as an empty range', async () => {
   history.summarize = () => Promise.reject(new Error('disk I/O error'));
   await open('processor', { range: '1h' });

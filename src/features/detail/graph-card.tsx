@@ -7,7 +7,7 @@ import { TIME_AXIS_HEIGHT, type Zone } from '@/components/graphs/plot-guides';
 import { PLOT_HEIGHT } from '@/components/graphs/plot-lines';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { SPACING, useColors } from '@/constants/theme';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useReading } from '@/features/sampling/live-store';
@@ -83,14 +83,10 @@ export function GraphCard({ series, explorer, zones }: Props) {
       <StatsTable series={series} summaries={recording?.summaries} />
       <View style={styles.footer}>
         <View style={styles.notes}>
-          <Txt variant="caption" tone="quiet" testID="recorded">
+          <Note testID="recorded">
             {recording && dotted(isZoomed && periodText(recording.period), recordedText(recording))}
-          </Txt>
-          {note && (
-            <Txt variant="caption" tone="quiet" testID="away">
-              {note}
-            </Txt>
-          )}
+          </Note>
+          {note && <Note testID="away">{note}</Note>}
         </View>
         {isZoomed && <Button label={t('detail.resetZoom')} onPress={explorer.reset} />}
       </View>

@@ -7,6 +7,7 @@ import { Amount } from '@/components/ui/amount';
 import { Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
+import { liveSeries } from '@/features/sampling/live-series';
 import { useLiveValue } from '@/features/sampling/live-store';
 import { showReading } from '@/locales/format';
 import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
@@ -14,7 +15,7 @@ import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
 import { LineLabel } from './line-label';
 import { periodText, timeText } from './periods';
 import type { Explorer } from './use-explorer';
-import { liveSeries, type Plotted } from './use-recording';
+import type { Plotted } from './use-recording';
 import { dotted, lineName, valueText } from './wording';
 
 const TEST_IDS: Partial<Record<MetricId, string>> = { netDown: 'rate-down', netUp: 'rate-up' };
@@ -29,7 +30,7 @@ interface FigureProps {
 function Figure({ series, value, isPaired }: FigureProps) {
   const { metric } = series;
   const choices = useUnitChoices();
-  const live = useLiveValue(({ metrics }) => liveSeries(metrics[metric], series).reading);
+  const live = useLiveValue(({ metrics }) => liveSeries(metrics[metric], series.sourceId).reading);
   const reading = value === undefined ? live : (value ?? 'noValue');
   return (
     <View style={styles.wide}>

@@ -14,7 +14,7 @@ import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearan
 import { sourceName } from '@/locales/format';
 import { METRIC_IDS, METRICS, type MetricId } from '@/metrics/catalogue';
 
-import { hourOf, periodText, timeText } from './periods';
+import { hourAround, periodText, timeText } from './periods';
 import { useLatest } from './use-latest';
 import type { Plotted } from './use-recording';
 import { dotted, pressureText, valueText } from './wording';
@@ -67,7 +67,7 @@ export function MomentCard({ at, series, deviceId, onClose }: Props) {
 
   const others = othersIn(moment, series);
   // A sample taken on the hour belongs to the hour that it ends.
-  const time = moment.precision === 'hour' ? periodText(hourOf(moment.at - 1)) : timeText(moment.at);
+  const time = moment.precision === 'hour' ? periodText(hourAround(moment.at - 1)) : timeText(moment.at);
   const averages = moment.precision === 'hour' ? t('detail.moment.averages') : undefined;
   const note = others.length === 0 ? t('detail.moment.nothing') : averages;
   return (

@@ -5,12 +5,12 @@ import { HOUR, MINUTE, RANGE_LENGTH, type Range } from '@/metrics/time';
 
 /** The long ranges are whole stored hours, the current one included, so that their statistics are exact. */
 export function periodOf(range: Exclude<Range, 'live'>, now: number): Period {
-  const end = range === '1h' ? now : hourOf(now).to;
+  const end = range === '1h' ? now : hourAround(now).to;
   return { from: end - RANGE_LENGTH[range], to: now };
 }
 
 /** The stored hour that holds a time. */
-export function hourOf(at: number): Period {
+export function hourAround(at: number): Period {
   const from = Math.floor(at / HOUR) * HOUR;
   return { from, to: from + HOUR };
 }

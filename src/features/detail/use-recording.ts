@@ -6,10 +6,11 @@ import { useStorageTrouble } from '@/features/database/storage-trouble';
 import { useHistory, type Away, type History, type Period, type Summary } from '@/features/history/history';
 import { summarizePoints } from '@/features/history/summarize';
 import { usePreference } from '@/features/preferences/preferences';
-import { useLiveValue, type LiveMetric } from '@/features/sampling/live-store';
+import { liveSeries } from '@/features/sampling/live-series';
+import { useLiveValue } from '@/features/sampling/live-store';
 import { IsShowing } from '@/hooks/use-focused-store';
 import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
-import type { Point } from '@/metrics/reading';
+import { NO_POINTS, type Point } from '@/metrics/reading';
 import { LIVE_POINTS, MINUTE, SECOND, type Range } from '@/metrics/time';
 
 import { periodOf } from './periods';
@@ -36,20 +37,13 @@ export interface Recording {
   aways: Away[];
 }
 
-const NO_POINTS: readonly Point[] = [];
-
-/** The live state of one series: its metric's, or that of its fan or graphics processor. */
-export function liveSeries(live: LiveMetric, { sourceId }: SeriesId) {
-  return live.sources.find(({ id }) => id === sourceId) ?? live;
-}
-
 export function useIntervalOf({ metric }: SeriesId): number {
   return usePreference(`metric.${METRICS[metric].kind}`).refreshSeconds * SECOND;
 }
 
 function useLivePoints(series: SeriesId | undefined, isLive: boolean): readonly Point[] {
   return useLiveValue(({ metrics }) =>
-    series && isLive ? liveSeries(metrics[series.metric], series).points : NO_POINTS,
+    series && isLive ? liveSeries(metrics[series.metric], series.sourceId).points : NO_POINTS,
   );
 }
 

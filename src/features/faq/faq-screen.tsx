@@ -1,15 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
 import { Tappable } from '@/components/ui/tappable';
 import { Txt } from '@/components/ui/txt';
 import { SPACING, useColors } from '@/constants/theme';
@@ -27,15 +26,7 @@ export function FaqScreen() {
 
   return (
     <Screen title={t('faq.title')}>
-      <Field
-        icon={Search}
-        label={t('faq.search')}
-        value={query}
-        onChangeText={setQuery}
-        enterKeyHint="search"
-        maxLength={100}
-        testID="faq-search"
-      />
+      <SearchField label={t('faq.search')} value={query} onChangeText={setQuery} testID="faq-search" />
       {found.length === 0 ? (
         <Notice title={t('faq.none.title')} body={t('faq.none.body')}>
           <Button label={t('faq.none.action')} onPress={() => setQuery('')} />

@@ -58,10 +58,11 @@ export function advanceMarks(
   }
   if (network) {
     const interfaces = network.interfaces.filter((link) => link.counted);
-    const { links, lostLink, baseline } = stepNetwork(marks.bytesMoved, clock, { ...network, interfaces });
+    const { links, lostLinks, baseline } = stepNetwork(marks.bytesMoved, clock, { ...network, interfaces });
     note('bytesMoved', marks.bytesMoved?.clock, () => {
       const steps = links.flatMap(({ rx, tx }) => [rx, tx]);
-      const isShort = lostLink || steps.some((step) => step.mayBeShort || step.outcome === 'reset');
+      const isShort =
+        lostLinks.length > 0 || steps.some((step) => step.mayBeShort || step.outcome === 'reset');
       return isShort || steps.length === 0 ? undefined : steps.reduce((sum, step) => sum + step.bytes, 0);
     });
     marks.bytesMoved = baseline;

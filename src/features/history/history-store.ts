@@ -1,9 +1,9 @@
 import type { Database, Sql } from '@/features/database/database';
-import { createQueue } from '@/features/database/queue';
 import { useStorageTrouble } from '@/features/database/storage-trouble';
 import type { Tick } from '@/features/sampling/sampler';
 import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
 import type { Kind } from '@/metrics/kinds';
+import { createQueue } from '@/metrics/queue';
 import { DAY, HOUR, SECOND } from '@/metrics/time';
 
 import {

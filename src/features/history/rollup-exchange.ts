@@ -11,7 +11,7 @@ import { hourOf, readRollups, replaceRollups } from './rollup-table';
 import { nameOf, readSeries, registerSeries } from './series-table';
 
 /** Accessories belong to one device, and Apple's privacy rules forbid sending disk space. */
-const SHARED_KINDS: Kind[] = KIND_IDS.filter((kind) => kind !== 'btBattery' && kind !== 'diskUsed');
+export const SHARED_KINDS: Kind[] = KIND_IDS.filter((kind) => kind !== 'btBattery' && kind !== 'diskUsed');
 const SHARED_METRICS = METRIC_IDS.filter(
   (id) => METRICS[id].keep === 'history' && SHARED_KINDS.includes(METRICS[id].kind),
 );

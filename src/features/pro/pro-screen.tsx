@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { leaveScreen, Screen } from '@/components/ui/screen';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { useColors } from '@/constants/theme';
 import { useBilling, type Billing } from '@/features/entitlement/billing';
 import { useEntitlement, type ProductType } from '@/features/entitlement/entitlement';
@@ -114,9 +114,7 @@ function Checkout({ billing }: { billing: Billing }) {
         disabled={call.busy !== undefined}
         onPress={restore}
       />
-      <Txt variant="caption" tone="quiet">
-        {t(`pro.terms.${store}`)}
-      </Txt>
+      <Note>{t(`pro.terms.${store}`)}</Note>
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { createQueue } from '@/features/database/queue';
 import type { Source } from '@/features/sources/source';
+import { createQueue } from '@/metrics/queue';
 import { absentSnapshot, type Part, type Snapshot } from '@/metrics/snapshot';
 
 import { createJobs, type Job } from './jobs';

@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
-import { create } from 'zustand';
+import { create, type StoreApi } from 'zustand';
 
 import { useFocusedStore } from '@/hooks/use-focused-store';
+import { useLastResult } from '@/hooks/use-last-result';
 import { METRIC_IDS, type MetricId } from '@/metrics/catalogue';
 import type { Point, Reading } from '@/metrics/reading';
 import type { Part, Snapshot } from '@/metrics/snapshot';
@@ -37,16 +37,13 @@ export const useLive = create<LiveState>(() => ({
   snapshots: {},
 }));
 
-function onceEach<Value>(selector: (live: LiveState) => Value): (live: LiveState) => Value {
-  let last: { live: LiveState; value: Value } | undefined;
-  return (live) => (last = last?.live === live ? last : { live, value: selector(live) }).value;
-}
+/** The same store, to pass as a value. The React Compiler skips a component that passes a hook. */
+export const liveStore: StoreApi<LiveState> = useLive;
 
 /** For components. The selector must return something that the store holds, or a primitive. */
 export function useLiveValue<Value>(selector: (live: LiveState) => Value): Value {
   // React asks for the value several times a tick, and some selectors format text.
-  const selectOnce = useMemo(() => onceEach(selector), [selector]);
-  return useFocusedStore(useLive, selectOnce);
+  return useFocusedStore(useLive, useLastResult(selector));
 }
 
 export function useLiveMetric(metric: MetricId): LiveMetric {
@@ -55,8 +52,4 @@ export function useLiveMetric(metric: MetricId): LiveMetric {
 
 export function useReading(metric: MetricId): Reading {
   return useLiveValue((live) => live.metrics[metric].reading);
-}
-
-export function usePoints(metric: MetricId): readonly Point[] {
-  return useLiveValue((live) => live.metrics[metric].points);
 }

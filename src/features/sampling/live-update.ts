@@ -1,12 +1,10 @@
 import { METRICS, metricsOf, type MetricId, type SeriesId } from '@/metrics/catalogue';
 import type { Kind } from '@/metrics/kinds';
-import { hasValue, type Point, type Reading } from '@/metrics/reading';
+import { hasValue, NO_POINTS, type Point, type Reading } from '@/metrics/reading';
 import { LIVE_POINTS } from '@/metrics/time';
 import type { SourceReading } from '@/metrics/values';
 
 import { useLive, type LiveMetric, type LiveSource } from './live-store';
-
-const NO_POINTS: readonly Point[] = [];
 
 type Moment = Pick<Point, 'at' | 'span'>;
 

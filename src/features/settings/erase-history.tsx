@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Confirm } from '@/components/ui/confirm';
 import { useHistory } from '@/features/history/history';
+import { SHARED_KINDS } from '@/features/history/rollup-exchange';
 import { usePreference } from '@/features/preferences/preferences';
 import { KIND_IDS, type Kind } from '@/metrics/kinds';
 
@@ -11,7 +12,7 @@ import { KIND_IDS, type Kind } from '@/metrics/kinds';
 export function EraseHistory({ kind }: { kind?: Kind }) {
   const { t } = useTranslation();
   const history = useHistory((state) => state.history);
-  const isSyncing = usePreference('syncEnabled');
+  const isSyncing = usePreference('syncEnabled') && (!kind || SHARED_KINDS.includes(kind));
   const [isAsking, setAsking] = useState(false);
   const words = kind ? 'settings.eraseOne' : 'settings.eraseAll';
   return (

@@ -10,7 +10,7 @@ import { Chips } from '@/components/ui/chips';
 import { PickerRow } from '@/components/ui/picker-row';
 import { LinkRow } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { Txt } from '@/components/ui/txt';
+import { Note } from '@/components/ui/txt';
 import { SCHEME_CHOICES } from '@/constants/color-scheme';
 import { KIND_ICONS } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
@@ -123,11 +123,11 @@ function KindRow({ kind }: { kind: Kind }) {
       testID={`settings-${kind}`}
       onPress={() => router.push(`/metric-settings/${kind}`)}
     >
-      <Txt variant="caption" tone="quiet">
+      <Note>
         {enabled
           ? t('settings.summary', { type, rate: formatDuration(refreshSeconds * SECOND) })
           : t('metrics.states.off')}
-      </Txt>
+      </Note>
     </LinkRow>
   );
 }

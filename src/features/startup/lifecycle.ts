@@ -5,9 +5,9 @@ import { AppState } from 'react-native';
 import { claimDatabase } from '@/features/database/claim';
 import { openDatabase, type OpenDatabase } from '@/features/database/open-database';
 import { useOwner } from '@/features/database/owner';
-import { createQueue } from '@/features/database/queue';
 import { useStorageTrouble } from '@/features/database/storage-trouble';
 import { loadPreferences } from '@/features/preferences/preferences';
+import { createQueue } from '@/metrics/queue';
 
 import type { Service } from './service';
 import { SERVICES } from './services';

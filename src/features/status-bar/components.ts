@@ -152,6 +152,7 @@ export function componentOf(key: string): StatusComponent | undefined {
 }
 
 /** Totals and states have no trail of samples to draw. */
-export function hasGraph({ metric, unit }: StatusComponent): boolean {
+export function hasGraph(component: StatusComponent): component is StatusComponent & MetricRow {
+  const { metric, unit } = component;
   return metric !== undefined && METRICS[metric].keep !== 'latest' && unit !== 'thermalState';
 }

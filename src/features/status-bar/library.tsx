@@ -1,13 +1,13 @@
-import Search from 'lucide-react-native/icons/search';
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Block } from '@/components/ui/block';
-import { Field } from '@/components/ui/field';
+import { LiveText } from '@/components/ui/live-text';
 import { Notice } from '@/components/ui/notice';
 import { ProBadge } from '@/components/ui/pro-badge';
+import { SearchField } from '@/components/ui/search-field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
@@ -22,7 +22,7 @@ import { visibleItems } from './items';
 import { matches } from './library-search';
 import { labelOf, lackOf, lackText } from './status-view';
 import { useToggle } from './use-editor';
-import { useStatus, useStatusText } from './use-status';
+import { storeOf, useStatus, useTextOf } from './use-status';
 
 const GROUP_ORDER = [...new Set(COMPONENTS.map(({ kind }) => KINDS[kind].group))];
 
@@ -50,14 +50,7 @@ export function Library() {
   return (
     // While searching, the page keeps its length, so the field does not jump as results go.
     <View style={[styles.library, query !== '' && { minHeight: height }]}>
-      <Field
-        icon={Search}
-        label={t('statusBar.search')}
-        value={query}
-        onChangeText={setQuery}
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-      />
+      <SearchField label={t('statusBar.search')} value={query} onChangeText={setQuery} />
       {found.length === 0 && (
         <Notice title={t('statusBar.noMatch.title')} body={t('statusBar.noMatch.body')} />
       )}
@@ -104,6 +97,7 @@ const LibraryRow = memo(function LibraryRow({ component, isOn, needsPro, onToggl
   const { tones } = useKindLook(component.kind);
   const label = useStatus(component, labelOf);
   const lack = useStatus(component, lastingLackOf);
+  const textOf = useTextOf(component);
   const reason = lack && lackText(lack);
   return (
     <View style={lack && styles.dimmed}>
@@ -116,20 +110,19 @@ const LibraryRow = memo(function LibraryRow({ component, isOn, needsPro, onToggl
         onChange={(next) => onToggle(component.key, next)}
         testID={`library-${component.key}`}
       >
-        {needsPro ? <ProBadge /> : !lack && <LiveText component={component} />}
+        {needsPro ? (
+          <ProBadge />
+        ) : (
+          !lack && (
+            <Txt tone="quiet" style={styles.value}>
+              <LiveText store={storeOf(component)} select={textOf} />
+            </Txt>
+          )
+        )}
       </SwitchRow>
     </View>
   );
 });
-
-function LiveText({ component }: Pick<RowProps, 'component'>) {
-  const text = useStatusText(component);
-  return (
-    <Txt tone="quiet" style={styles.value}>
-      {text}
-    </Txt>
-  );
-}
 
 const styles = StyleSheet.create({
   library: { gap: SPACING.lg },

@@ -1,17 +1,17 @@
 import { useUsage } from '@/features/data-usage/usage-store';
 import { getPreferences } from '@/features/preferences/preferences';
+import { graphCeiling } from '@/features/sampling/live-series';
 import { useLive } from '@/features/sampling/live-store';
 import { formatReading, sourceName } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
 import { METRICS, type SeriesId } from '@/metrics/catalogue';
 import { KINDS, type GraphType, type Group, type Kind } from '@/metrics/kinds';
 import { pressureBand } from '@/metrics/pressure';
-import { ABSENCES, hasValue, type Absence, type Point } from '@/metrics/reading';
+import { ABSENCES, hasValue, NO_POINTS, type Absence, type Point } from '@/metrics/reading';
 import type { UnitChoices } from '@/metrics/units';
 
 import { componentOf, hasGraph, type Figure, type Lack, type StatusComponent } from './components';
 
-const NO_POINTS: readonly Point[] = [];
 // Looked up once, because labels are compared on every tick.
 const NAMES = i18n.t('statusBar.components', { returnObjects: true });
 
@@ -66,15 +66,6 @@ export function lackText(lack: Lack): string {
   return i18n.t(`metrics.absence.${lack}`);
 }
 
-export function pointsOf(component: StatusComponent): readonly Point[] {
-  return (hasGraph(component) && trailOf(component)?.points) || NO_POINTS;
-}
-
-/** The top of a graph's scale, where the unit has one. */
-export function ceilingOf({ metric }: StatusComponent): number | undefined {
-  return metric && METRICS[metric].unit === 'percent' ? 100 : undefined;
-}
-
 function seriesOf(component: StatusComponent): SeriesId | undefined {
   if (!component.metric || METRICS[component.metric].keep !== 'history') return undefined;
   const { metric } = component;
@@ -119,8 +110,8 @@ export function statusView(key: string): StatusView | undefined {
     kind,
     group: KINDS[kind].group,
     graphType,
-    points: pointsOf(component),
-    ceiling: ceilingOf(component),
+    points: (hasGraph(component) && trailOf(component)?.points) || NO_POINTS,
+    ceiling: component.metric && graphCeiling(component.metric, useLive.getState().metrics),
     series: seriesOf(component),
   };
 }

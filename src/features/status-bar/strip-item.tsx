@@ -2,16 +2,18 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View, type PressableStateCallbackType } from 'react-native';
 
-import { Sparkline } from '@/components/graphs/sparkline';
+import { LiveText } from '@/components/ui/live-text';
 import { Txt } from '@/components/ui/txt';
 import { SPACING, TARGET, useColors } from '@/constants/theme';
 import type { StatusItem } from '@/features/preferences/definitions';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
+import { MetricSparkline } from '@/features/sampling/metric-sparkline';
+import { useLiveProp } from '@/hooks/use-live-prop';
 import { KINDS } from '@/metrics/kinds';
 
 import { hasGraph, type StatusComponent } from './components';
-import { ceilingOf, labelOf, pointsOf } from './status-view';
-import { useStatus, useStatusText } from './use-status';
+import { labelOf } from './status-view';
+import { storeOf, useTextOf } from './use-status';
 
 /** Room for each unit's longest text, so that neighbours stay put as digits change. */
 const TEXT_WIDTHS: Record<StatusComponent['unit'], number> = {
@@ -37,29 +39,33 @@ const MOST_TEXT_SCALE = 1.5;
 interface Props {
   component: StatusComponent;
   display: StatusItem['display'];
-  fontScale: number;
+  textScale: number;
 }
 
-export const StripItem = memo(function StripItem({ component, display, fontScale }: Props) {
+export const StripItem = memo(function StripItem({ component, display, textScale }: Props) {
   const { key, kind, unit, icon: Icon } = component;
   const { tones } = useKindLook(kind);
   const isInBits = useUnitChoices().netUnit === 'bits' && unit === 'networkRate';
-  const label = useStatus(component, labelOf);
-  const text = useStatusText(component);
-  const minWidth = (TEXT_WIDTHS[unit] + (isInBits ? BITS_EXTRA : 0)) * Math.min(fontScale, MOST_TEXT_SCALE);
+  const { card } = useColors();
+  const store = storeOf(component);
+  const textOf = useTextOf(component);
+  const label = useLiveProp('aria-label', store, (state) => `${labelOf(component)}, ${textOf(state)}`);
+  const minWidth = (TEXT_WIDTHS[unit] + (isInBits ? BITS_EXTRA : 0)) * Math.min(textScale, MOST_TEXT_SCALE);
   const isGraph = display === 'graph' && hasGraph(component);
   const isBare = display === 'value';
   return (
     <Pressable
       role="button"
-      aria-label={`${label}, ${text}`}
+      {...label}
       testID={`strip-${key}`}
       onPress={() => router.push(`/metric/${KINDS[kind].group}`)}
       style={itemStyle}
     >
       {!isBare && !isGraph && <Icon size={16} color={tones.fill} />}
       {isGraph ? (
-        <MiniGraph component={component} />
+        <View style={[styles.well, { backgroundColor: card }]}>
+          <MetricSparkline metric={component.metric} sourceId={component.sourceId} height={GRAPH.height} />
+        </View>
       ) : (
         <Txt
           variant="strong"
@@ -68,24 +74,12 @@ export const StripItem = memo(function StripItem({ component, display, fontScale
           // With no icon, colour is what tells one number from the next.
           style={isBare ? { minWidth, color: tones.shade, textAlign: 'center' } : { minWidth }}
         >
-          {text}
+          <LiveText store={store} select={textOf} />
         </Txt>
       )}
     </Pressable>
   );
 });
-
-function MiniGraph({ component }: Pick<Props, 'component'>) {
-  const { tones, graphType } = useKindLook(component.kind);
-  const points = useStatus(component, pointsOf);
-  const { card } = useColors();
-  const ceiling = ceilingOf(component);
-  return (
-    <View style={[styles.well, { backgroundColor: card }]}>
-      <Sparkline points={points} type={graphType} tones={tones} ceiling={ceiling} height={GRAPH.height} />
-    </View>
-  );
-}
 
 const itemStyle = ({ pressed }: PressableStateCallbackType) => [styles.item, pressed && styles.pressed];
 

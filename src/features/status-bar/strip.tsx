@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Txt } from '@/components/ui/txt';
 import { RADII, SPACING, TARGET, useColors } from '@/constants/theme';
 import { useGate } from '@/features/entitlement/gate';
 import { usePreference } from '@/features/preferences/preferences';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 import { visibleItems } from './items';
 import { StripItem } from './strip-item';
@@ -14,7 +15,7 @@ import { StripItem } from './strip-item';
 export function Strip() {
   const { t } = useTranslation();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const items = visibleItems(usePreference('statusBar'), useGate()('moreStatusItems'));
   return (
     <View
@@ -34,7 +35,7 @@ export function Strip() {
           contentContainerStyle={styles.items}
         >
           {items.map(({ key, component, display }) => (
-            <StripItem key={key} component={component} display={display} fontScale={fontScale} />
+            <StripItem key={key} component={component} display={display} textScale={textScale} />
           ))}
         </ScrollView>
       )}

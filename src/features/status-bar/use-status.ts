@@ -2,23 +2,28 @@ import type { StoreApi } from 'zustand';
 
 import { useUsage } from '@/features/data-usage/usage-store';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
-import { useLive } from '@/features/sampling/live-store';
+import { liveStore } from '@/features/sampling/live-store';
 import { useFocusedStore } from '@/hooks/use-focused-store';
+import { useLastResult } from '@/hooks/use-last-result';
 
 import type { StatusComponent } from './components';
 import { textOf } from './status-view';
 
-const STORES: Record<'live' | 'usage', StoreApi<unknown>> = { live: useLive, usage: useUsage };
+/** The store whose changes can change a component. */
+export function storeOf(component: StatusComponent): StoreApi<unknown> {
+  return component.metric ? liveStore : useUsage;
+}
 
 /** Follows one aspect of a component, such as `labelOf`, and redraws only when that changes. */
 export function useStatus<Value>(
   component: StatusComponent,
   read: (component: StatusComponent) => Value,
 ): Value {
-  return useFocusedStore(component.metric ? STORES.live : STORES.usage, () => read(component));
+  return useFocusedStore(storeOf(component), () => read(component));
 }
 
-export function useStatusText(component: StatusComponent): string {
+/** A component's text, made once for each state of its store. */
+export function useTextOf(component: StatusComponent): (state: unknown) => string {
   const units = useUnitChoices();
-  return useStatus(component, () => textOf(component, units));
+  return useLastResult(() => textOf(component, units));
 }

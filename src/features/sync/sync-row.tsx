@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { setPreference, usePreference } from '@/features/preferences/preferences';
 import { formatTime } from '@/locales/format';
 
@@ -36,11 +36,7 @@ export function SyncRow() {
         testID="sync-toggle"
       />
       {/* Outside the row, which is dimmed when it is disabled. */}
-      {!hasICloud && (
-        <Txt variant="caption" tone="quiet">
-          {t('sync.noICloud')}
-        </Txt>
-      )}
+      {!hasICloud && <Note>{t('sync.noICloud')}</Note>}
       {trouble && (
         <Txt variant="caption" tone="danger" role="alert">
           {t(`sync.troubles.${trouble}`)}

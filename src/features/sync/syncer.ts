@@ -1,4 +1,3 @@
-import { createQueue } from '@/features/database/queue';
 import { useHistory } from '@/features/history/history';
 import { useRollupExchange } from '@/features/history/rollup-exchange';
 import {
@@ -8,6 +7,7 @@ import {
   usePreferences,
 } from '@/features/preferences/preferences';
 import { i18n } from '@/locales/i18n';
+import { createQueue } from '@/metrics/queue';
 import { MINUTE, SECOND } from '@/metrics/time';
 
 import { HistorySync } from './history-sync';

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Txt } from '@/components/ui/txt';
+import { Note } from '@/components/ui/txt';
 import { componentOf, COMPONENTS } from '@/features/status-bar/components';
 import { visibleItems } from '@/features/status-bar/items';
 import { labelOf, lackOf } from '@/features/status-bar/status-view';
@@ -45,9 +45,7 @@ export function MetricPicker({ size, picked, onPick, onClose }: Props) {
         <Chips label={title} options={options} value={picked[0]} onChange={(key) => finish([key])} />
       ) : (
         <View>
-          <Txt variant="caption" tone="quiet">
-            {t('widgets.pickFour')}
-          </Txt>
+          <Note>{t('widgets.pickFour')}</Note>
           {options.map(({ value: key, label, icon }) => (
             <SwitchRow
               key={key}

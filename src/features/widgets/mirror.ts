@@ -1,4 +1,5 @@
 import { sampler } from '@/features/sampling/sampler';
+import { createQueue } from '@/metrics/queue';
 import { SECOND } from '@/metrics/time';
 import type { Figure } from '@/widgets/face';
 
@@ -11,10 +12,10 @@ const SHORTEST_STEP_MS = 5 * SECOND;
 export function createMirror(notifier: Notifier, readItems: () => readonly Figure[]) {
   let unlisten: (() => void) | undefined;
   let sentAt = -Infinity;
-  let last: Promise<void> = Promise.resolve();
+  const queue = createQueue();
 
   /** Calls go in turn, so that a slow update cannot follow a clear. A refusal leaves just the app's own strip. */
-  const inTurn = (call: () => Promise<void>) => (last = last.then(call).catch(() => {}));
+  const inTurn = (call: () => Promise<void>) => queue(call).catch(() => {});
 
   function send(step: 'show' | 'update'): Promise<void> {
     sentAt = performance.now();

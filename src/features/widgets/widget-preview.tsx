@@ -17,7 +17,7 @@ function Words({ text, variant = 'caption' }: { text: string; variant?: TextVari
       variant={variant}
       tone={variant === 'caption' ? 'quiet' : 'text'}
       numberOfLines={1}
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
     >
       {text}
     </Txt>

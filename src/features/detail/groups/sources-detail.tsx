@@ -2,15 +2,15 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Sparkline } from '@/components/graphs/sparkline';
 import { Block } from '@/components/ui/block';
 import { Row } from '@/components/ui/row';
 import { Tappable } from '@/components/ui/tappable';
 import { Txt } from '@/components/ui/txt';
 import { RADII, SPACING, useColors } from '@/constants/theme';
 import { useHistory } from '@/features/history/history';
-import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
+import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveMetric } from '@/features/sampling/live-store';
+import { MetricSparkline } from '@/features/sampling/metric-sparkline';
 import { sourceName } from '@/locales/format';
 
 import { DetailFrame } from '../detail-frame';
@@ -31,7 +31,7 @@ function useSources(metric: Metric, deviceId: string | undefined) {
   const live = deviceId ? [] : sources;
   const past = (stored.value ?? [])
     .filter(({ sourceId }) => !live.some(({ id }) => id === sourceId))
-    .map(({ sourceId, label }) => ({ id: sourceId, label, reading: 'noValue' as const, points: [] }));
+    .map(({ sourceId, label }) => ({ id: sourceId, label, reading: 'noValue' as const }));
   return [...live, ...past].map((source, index) => ({
     ...source,
     name: sourceName(metric, source.label, index),
@@ -43,7 +43,6 @@ export function SourcesDetail({ metric }: { metric: Metric }) {
   const { t } = useTranslation();
   const colors = useColors();
   const choices = useUnitChoices();
-  const { tones, graphType } = useKindLook(metric);
   const scope = useScope();
   const sources = useSources(metric, scope.deviceId);
   const [chosenId, choose] = useState<string>();
@@ -62,7 +61,7 @@ export function SourcesDetail({ metric }: { metric: Metric }) {
         {sources.length > 1 && (
           <Block label={label}>
             <View role="radiogroup" aria-label={label}>
-              {sources.map(({ id, name, reading, points }) => (
+              {sources.map(({ id, name, reading }) => (
                 <Tappable
                   key={id}
                   role="radio"
@@ -71,7 +70,9 @@ export function SourcesDetail({ metric }: { metric: Metric }) {
                   style={[styles.source, id === sourceId && { backgroundColor: colors.chosen }]}
                 >
                   <Row label={name}>
-                    <Sparkline points={points} type={graphType} tones={tones} width={56} height={24} />
+                    {!scope.deviceId && (
+                      <MetricSparkline metric={metric} sourceId={id} width={56} height={24} />
+                    )}
                     <Txt variant="strong" style={styles.value}>
                       {valueText(metric, reading, choices)}
                     </Txt>

@@ -4,7 +4,6 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 
-import { Amount } from '@/components/ui/amount';
 import { Block } from '@/components/ui/block';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -13,14 +12,14 @@ import { NotFoundScreen } from '@/components/ui/not-found-screen';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { Txt } from '@/components/ui/txt';
+import { Note } from '@/components/ui/txt';
 import { DEFAULTS } from '@/features/preferences/definitions';
 import { setMetricSetting, usePreference } from '@/features/preferences/preferences';
-import { useUnitChoices } from '@/features/preferences/use-appearance';
+import { LiveAmount } from '@/features/sampling/live-amount';
 import { useReading } from '@/features/sampling/live-store';
 import { MetricSparkline } from '@/features/sampling/metric-sparkline';
-import { formatDuration, showReading } from '@/locales/format';
-import { METRICS, metricsOf } from '@/metrics/catalogue';
+import { formatDuration } from '@/locales/format';
+import { metricsOf } from '@/metrics/catalogue';
 import { GRAPH_TYPES, KIND_IDS, KINDS, kindsOf, REFRESH_CHOICES, type Kind } from '@/metrics/kinds';
 import { hasValue } from '@/metrics/reading';
 import { SECOND } from '@/metrics/time';
@@ -93,16 +92,11 @@ function Preview({ kind }: { kind: Kind }) {
   const { t } = useTranslation();
   const metric = metricsOf(kind)[0]!;
   const reading = useReading(metric);
-  const shown = showReading(reading, METRICS[metric].unit, useUnitChoices());
   return (
     <Card>
       <Block label={t('settings.metric.preview')}>
-        <Amount shown={shown} />
-        {!hasValue(reading) && (
-          <Txt variant="caption" tone="quiet">
-            {t(`metrics.absence.${reading}`)}
-          </Txt>
-        )}
+        <LiveAmount metric={metric} />
+        {!hasValue(reading) && <Note>{t(`metrics.absence.${reading}`)}</Note>}
         <MetricSparkline metric={metric} height={72} />
       </Block>
     </Card>

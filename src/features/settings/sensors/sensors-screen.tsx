@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Block } from '@/components/ui/block';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { Txt } from '@/components/ui/txt';
+import { Note, Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
 import { useLiveValue } from '@/features/sampling/live-store';
 import { sensors } from '@/locales/en/sensors';
@@ -32,11 +32,7 @@ function Absent({ part }: { part: Part }) {
   return (
     <Card look="empty" style={styles.lines} testID={`sensor-${part}`}>
       <Txt>{reason === 'permissionNeeded' ? t('sensors.notAsked') : t(`metrics.absence.${reason}`)}</Txt>
-      {detail ? (
-        <Txt variant="caption" tone="quiet" selectable>
-          {detail}
-        </Txt>
-      ) : null}
+      <Note selectable>{detail}</Note>
     </Card>
   );
 }
@@ -56,11 +52,7 @@ function RawValues({ part }: { part: Part }) {
           </Txt>
         </View>
       ))}
-      {lines.length > MOST_LINES && (
-        <Txt variant="caption" tone="quiet">
-          {t('sensors.more', { count: lines.length - MOST_LINES })}
-        </Txt>
-      )}
+      {lines.length > MOST_LINES && <Note>{t('sensors.more', { count: lines.length - MOST_LINES })}</Note>}
     </Card>
   );
 }

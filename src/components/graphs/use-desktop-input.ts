@@ -1,7 +1,0 @@
-import type { RefObject } from 'react';
-import type { View } from 'react-native';
-
-import type { GraphControls } from './graph-controls';
-
-/** A phone has gestures alone. The browser's twin adds the mouse, the wheel and keys. */
-export function useDesktopInput(_surface: RefObject<View | null>, _controls: GraphControls): void {}
