@@ -2,15 +2,32 @@ import { expect, expectAccessible, test } from './support/fixtures';
 import { presetPro } from './support/pro';
 import { ROUTES } from './support/routes';
 
-// One walk as a free owner on a small phone, and one with Pro on a desktop.
-for (const [colorScheme, width] of [
-  ['light', 320],
-  ['dark', 1280],
+/** Words that are split over two lines or run off the page. */
+function brokenWords() {
+  const broken = [];
+  const texts = document.createTreeWalker(document.querySelector('[role=main]'), NodeFilter.SHOW_TEXT);
+  for (let text; (text = texts.nextNode());) {
+    if (text.parentElement.closest('[data-testid^=strip-]')) continue;
+    for (const { 0: word, index } of text.data.matchAll(/[\p{L}\d]+/gu)) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + word.length);
+      const boxes = [...range.getClientRects()];
+      if (boxes.some(({ top, right }) => top !== boxes[0].top || right > innerWidth)) broken.push(word);
+    }
+  }
+  return broken;
+}
+
+// One walk as a free owner on a small phone with text at twice its size, and one with Pro on a desktop.
+for (const [colorScheme, width, fontSize] of [
+  ['light', 320, 32],
+  ['dark', 1280, 16],
 ] as const) {
   test.describe(`${colorScheme}, ${width} wide`, () => {
     test.use({ colorScheme, viewport: { width, height: 800 } });
 
-    test('every screen opens, passes axe and asks nothing of another host', async ({
+    test('every screen opens, fits, passes axe and asks nothing of another host', async ({
       page,
       machine,
       helper,
@@ -22,6 +39,9 @@ for (const [colorScheme, width] of [
       machine.setFans([1200, 0]);
       machine.setGpu(10);
       if (colorScheme === 'dark') await presetPro(page);
+      const session = await page.context().newCDPSession(page);
+      await session.send('Page.enable');
+      await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
       const hosts = new Set();
       const errors = [];
       page.context().on('request', (request) => hosts.add(new URL(request.url().replace(/^blob:/, '')).host));
@@ -37,9 +57,14 @@ for (const [colorScheme, width] of [
           await page.goto(route);
           await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
           await page.waitForTimeout(1200);
+          expect.soft(await page.evaluate(brokenWords)).toEqual([]);
           await expectAccessible(page);
         });
       }
+      await expect(page.getByRole('button').last().locator('[dir]')).toHaveCSS(
+        'font-size',
+        `${(17 * fontSize) / 16}px`,
+      );
       expect([...hosts]).toEqual([new URL(helper.url).host]);
       expect(errors).toEqual([]);
     });

@@ -11,3 +11,8 @@ export function useTextScale(): number {
 export function useTextRoom(): number {
   return useWindowDimensions().width / useTextScale();
 }
+
+/** Whether text is so large that a label and its value need a line each. */
+export function useIsCramped(): boolean {
+  return useTextRoom() < 270;
+}

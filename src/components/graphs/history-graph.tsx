@@ -10,7 +10,7 @@ import { valueAxis } from './axes';
 import { graphGesture, graphKeys, type GraphControls } from './graph-controls';
 import { markAt, middleOf, overlapOf, stopAt, type Gap, type Line, type Stop } from './marks';
 import { CursorDot, CursorRule } from './plot-cursor';
-import { GapShades, TIME_AXIS_HEIGHT, TimeGuides, ValueGuides, type Zone } from './plot-guides';
+import { GapShades, LineNames, TIME_AXIS_HEIGHT, TimeGuides, ValueGuides, type Zone } from './plot-guides';
 import { OVERHANG, PLOT_HEIGHT, PlotLines, plotY } from './plot-lines';
 import { PlotMotion } from './plot-motion';
 import { lengthOf, panWindow, zoomWindow, type TimeWindow } from './time-window';
@@ -143,6 +143,7 @@ function Plot({
           <PlotLines lines={lines} view={view} axis={axis} width={width} />
         </PlotMotion>
       </View>
+      <LineNames lines={lines} />
       <TimeGuides view={view} width={width} />
       {cursor && cursorX !== undefined && overlapOf(cursor, view) > 0 && (
         <>

@@ -18,6 +18,8 @@ export interface Line {
   marks: readonly Mark[];
   type: GraphType;
   tones: Tones;
+  /** Written on the plot, where there are two lines to tell apart. */
+  name?: string;
 }
 
 /** Unrecorded time, and what is known of it. */

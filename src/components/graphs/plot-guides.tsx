@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Note } from '@/components/ui/txt';
 import { withAlpha } from '@/constants/color';
 import { SPACING, useColors } from '@/constants/theme';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 import { timeTicks, type ValueAxis } from './axes';
-import { overlapOf, type Gap } from './marks';
+import { overlapOf, type Gap, type Line } from './marks';
 import { PLOT_HEIGHT, PLOT_INSET, plotY } from './plot-lines';
 import { lengthOf, type TimeWindow } from './time-window';
 
@@ -20,12 +21,13 @@ export interface Zone {
 }
 
 const LABEL_LINE = 16;
+const MOST_LABEL_SCALE = 1.1;
 const TIME_LABEL_WIDTH = 80;
 export const TIME_AXIS_HEIGHT = 20;
 
 function AxisLabel({ text, style }: { text: string; style: object }) {
   return (
-    <Note maxFontSizeMultiplier={1.1} style={[styles.label, style]}>
+    <Note maxFontSizeMultiplier={MOST_LABEL_SCALE} style={[styles.label, style]}>
       {text}
     </Note>
   );
@@ -57,9 +59,24 @@ export function ValueGuides({ axis, zones, width }: { axis: ValueAxis; zones?: Z
   );
 }
 
+/** Names each of two mirrored lines at its own side of the zero line. */
+export function LineNames({ lines }: { lines: readonly Line[] }) {
+  return lines.map(
+    ({ name, tones }, index) =>
+      name && (
+        <AxisLabel
+          key={index}
+          text={name}
+          style={[styles.box, { color: tones.shade }, index === 0 ? styles.above : styles.below]}
+        />
+      ),
+  );
+}
+
 export function TimeGuides({ view, width }: { view: TimeWindow; width: number }) {
+  const scale = Math.min(useTextScale(), MOST_LABEL_SCALE);
   // A label that would hang over the card's edge is left out.
-  return timeTicks(view, width)
+  return timeTicks(view, width / scale)
     .filter(({ share, label }) => share * width + SPACING.md >= label.length * 3)
     .map(({ share, label }, index) => (
       <AxisLabel key={index} text={label} style={[styles.timeLabel, { left: share * width }]} />
@@ -94,6 +111,8 @@ const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: LABEL_LINE },
   rule: { position: 'absolute', left: 0, right: 0 },
   valueLabel: { position: 'absolute', right: 0, top: -LABEL_LINE / 2 },
+  above: { top: PLOT_INSET + 1 },
+  below: { top: PLOT_HEIGHT - PLOT_INSET - LABEL_LINE },
   zoneLabel: { paddingLeft: SPACING.xs, paddingTop: 1 },
   timeLabel: {
     position: 'absolute',

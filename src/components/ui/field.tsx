@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONTS, RADII, SPACING, useColors } from '@/constants/theme';
 
-import { MOST_TEXT_SCALE, scaledText, Txt } from './txt';
+import { scaledText, Txt } from './txt';
 
 interface Props extends TextInputProps {
   label: string;
@@ -11,6 +11,8 @@ interface Props extends TextInputProps {
   icon?: LucideIcon;
   error?: string;
 }
+
+const MOST_TEXT_SCALE = 1.5;
 
 export function Field({ label, icon: Icon, error, ...input }: Props) {
   const colors = useColors();

@@ -13,7 +13,7 @@ export function Menu<Value extends string | number>({ label, options, value, onC
       onChange={({ target }) => onChange(options[target.selectedIndex]!.value)}
       style={{
         minHeight: TARGET,
-        maxWidth: '100%',
+        paddingRight: SPACING.xs,
         // A border, not padding, so that it also keeps the browser's arrow off the edge.
         border: 'solid transparent',
         borderWidth: `0 ${SPACING.md}px`,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TARGET, useColors } from '@/constants/theme';
+import { useIsCramped } from '@/hooks/use-text-scale';
 
 import { Tappable, type TappableProps } from './tappable';
 import { Note, Txt } from './txt';
@@ -13,19 +14,26 @@ export interface RowProps {
   note?: string;
   icon?: LucideIcon;
   iconColor?: string;
+  /** Follows the label, or goes under it when text is large. */
+  reading?: ReactNode;
+  /** For a list that is only read, and needs no room for a thumb. */
+  isDense?: boolean;
   /** What stands at the row's end. */
   children?: ReactNode;
 }
 
-export function Row({ label, note, icon: Icon, iconColor, children }: RowProps) {
+export function Row({ label, note, icon: Icon, iconColor, reading, isDense, children }: RowProps) {
   const colors = useColors();
+  const isCramped = useIsCramped();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isDense && styles.dense]}>
       {Icon && <Icon size={20} color={iconColor ?? colors.quiet} />}
       <View style={styles.words}>
-        <Txt>{label}</Txt>
+        <Txt style={styles.label}>{label}</Txt>
         <Note>{note}</Note>
+        {isCramped && reading}
       </View>
+      {!isCramped && reading}
       {children}
     </View>
   );
@@ -57,5 +65,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  words: { flex: 1 },
+  dense: { minHeight: 24, paddingVertical: 0 },
+  label: { alignSelf: 'stretch' },
+  words: { flex: 1, alignItems: 'flex-start' },
 });

@@ -10,10 +10,8 @@ interface Props extends TextProps {
   tone?: 'text' | 'quiet' | 'good' | 'danger' | 'page';
 }
 
-export const MOST_TEXT_SCALE = 2;
-
 /** Titles and big numbers start large, so they grow less than body text does. */
-const mostScaleOf = (variant: TextVariant) => (TEXT_STYLES[variant].fontSize >= 26 ? 1.3 : MOST_TEXT_SCALE);
+const mostScaleOf = (variant: TextVariant) => (TEXT_STYLES[variant].fontSize >= 26 ? 1.3 : 2);
 
 /** Does in a browser what a phone does by itself. */
 export function scaledText(style: StyleProp<TextStyle>, mostScale: number): StyleProp<TextStyle> {

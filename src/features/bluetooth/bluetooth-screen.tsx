@@ -79,9 +79,8 @@ function Device({ device }: { device: LiveSource }) {
       <Row
         label={device.label || t('bluetooth.unnamed')}
         note={device.reading === 'noValue' ? t('bluetooth.noLevel') : undefined}
-      >
-        <Amount shown={shown} />
-      </Row>
+        reading={<Amount shown={shown} />}
+      />
       {device.points.length > 0 && <MetricSparkline metric="btBattery" sourceId={device.id} height={44} />}
     </Card>
   );

@@ -26,14 +26,18 @@ const InterfaceRow = memo(function InterfaceRow({ id, type, counted, down, up }:
   const note = dotted(t(`metrics.links.${type}`), t(`detail.network.${counted ? 'counted' : 'notCounted'}`));
   return (
     <View accessible testID={`interface-${id}`}>
-      <Row label={id} note={note}>
-        <View style={styles.rates}>
-          <Txt variant="caption">
-            {t('detail.network.down', { value: valueText('linkDown', down, choices) })}
-          </Txt>
-          <Txt variant="caption">{t('detail.network.up', { value: valueText('linkUp', up, choices) })}</Txt>
-        </View>
-      </Row>
+      <Row
+        label={id}
+        note={note}
+        reading={
+          <View style={styles.rates}>
+            <Txt variant="caption">
+              {t('detail.network.down', { value: valueText('linkDown', down, choices) })}
+            </Txt>
+            <Txt variant="caption">{t('detail.network.up', { value: valueText('linkUp', up, choices) })}</Txt>
+          </View>
+        }
+      />
     </View>
   );
 });

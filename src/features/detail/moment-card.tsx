@@ -1,14 +1,14 @@
 import { greatest } from 'd3-array';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Block } from '@/components/ui/block';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
 import { KIND_ICONS } from '@/constants/icons';
-import { SPACING } from '@/constants/theme';
 import { useHistory, type Moment } from '@/features/history/history';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
 import { sourceName } from '@/locales/format';
@@ -34,16 +34,21 @@ function othersIn({ values }: Moment, series: Plotted) {
   });
 }
 
-const MetricName = memo(function MetricName({ metric, name }: { metric: MetricId; name?: string }) {
+const OtherMetric = memo(function OtherMetric({ metric, name, value }: ReturnType<typeof othersIn>[number]) {
   const { t } = useTranslation();
   const { kind } = METRICS[metric];
   const { tones } = useKindLook(kind);
-  const Icon = KIND_ICONS[kind];
+  const text = dotted(valueText(metric, value, useUnitChoices()), metric === 'ram' && pressureText(value));
   return (
-    <>
-      <Icon size={18} color={tones.fill} />
-      <Txt style={styles.name}>{name ?? t(`metrics.names.${metric}`)}</Txt>
-    </>
+    <View accessible>
+      <Row
+        isDense
+        icon={KIND_ICONS[kind]}
+        iconColor={tones.fill}
+        label={name ?? t(`metrics.names.${metric}`)}
+        reading={<Txt variant="strong">{text}</Txt>}
+      />
+    </View>
   );
 });
 
@@ -57,7 +62,6 @@ interface Props {
 /** What the other metrics were doing at one time. */
 export function MomentCard({ at, series, deviceId, onClose }: Props) {
   const { t } = useTranslation();
-  const choices = useUnitChoices();
   const history = useHistory((state) => state.history);
   const { value: moment } = useLatest(history && `${at} ${deviceId}`, async () => ({
     at,
@@ -73,21 +77,11 @@ export function MomentCard({ at, series, deviceId, onClose }: Props) {
   return (
     <Card look="highlighted" testID="moment">
       <Block label={t(`detail.moment.${moment.precision}`, { time })} note={note}>
-        {others.map(({ metric, name, value }) => (
-          <View key={metric} accessible style={styles.row}>
-            <MetricName metric={metric} name={name} />
-            <Txt variant="strong">
-              {dotted(valueText(metric, value, choices), metric === 'ram' && pressureText(value))}
-            </Txt>
-          </View>
+        {others.map((other) => (
+          <OtherMetric key={other.metric} {...other} />
         ))}
       </Block>
       <Button look="plain" label={t('detail.moment.clear')} onPress={onClose} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 24 },
-  name: { flex: 1 },
-});

@@ -39,9 +39,8 @@ export function PeakList({ series, summaries, onPick }: Props) {
             lasted !== undefined && t('detail.peaks.lasted', { length: formatDuration(lasted) }),
           )}
           onPress={() => onPick(at)}
-        >
-          <Txt variant="strong">{valueText(metric, value, choices)}</Txt>
-        </LinkRow>
+          reading={<Txt variant="strong">{valueText(metric, value, choices)}</Txt>}
+        />
       ))}
     </Block>
   );

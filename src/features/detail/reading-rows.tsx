@@ -21,11 +21,14 @@ function ReadingRow({ metric }: { metric: MetricId }) {
   const isUnknown =
     UNKNOWN_WHEN_MISSING.includes(metric) && (reading === 'unavailable' || reading === 'noValue');
   return (
-    <Row label={t(`metrics.names.${metric}`)}>
-      <Txt variant="strong" testID={metric === 'batteryHealth' ? 'battery-health' : `row-${metric}`}>
-        {isUnknown ? t('common.unknown') : valueText(metric, reading, choices)}
-      </Txt>
-    </Row>
+    <Row
+      label={t(`metrics.names.${metric}`)}
+      reading={
+        <Txt variant="strong" testID={metric === 'batteryHealth' ? 'battery-health' : `row-${metric}`}>
+          {isUnknown ? t('common.unknown') : valueText(metric, reading, choices)}
+        </Txt>
+      }
+    />
   );
 }
 

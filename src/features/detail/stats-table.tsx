@@ -5,6 +5,7 @@ import { Txt } from '@/components/ui/txt';
 import { SPACING } from '@/constants/theme';
 import type { Summary } from '@/features/history/history';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
+import { useIsCramped } from '@/hooks/use-text-scale';
 import { METRICS } from '@/metrics/catalogue';
 
 import type { Plotted } from './use-recording';
@@ -16,14 +17,20 @@ const ALIGN = { min: 'flex-start', avg: 'center', max: 'flex-end' } as const;
 export function StatsTable({ series, summaries }: { series: Plotted; summaries: Summary[] | undefined }) {
   const { t } = useTranslation();
   const choices = useUnitChoices();
+  const isCramped = useIsCramped();
   const isPaired = series.length > 1;
   const hasShortValues = ['percent', 'celsius'].includes(METRICS[series[0].metric].unit);
   const variant = hasShortValues ? 'heading' : isPaired ? 'strong' : 'button';
+  const isListed = isCramped && !hasShortValues;
   return series.map(({ metric }, index) => (
-    <View key={metric} style={styles.row}>
+    <View key={metric} style={!isListed && styles.row}>
       {STATS.map((stat) => (
-        <View key={stat} accessible style={[styles.cell, { alignItems: ALIGN[stat] }]}>
-          <Txt variant="caps" tone="quiet">
+        <View
+          key={stat}
+          accessible
+          style={isListed ? styles.line : [styles.cell, { alignItems: ALIGN[stat] }]}
+        >
+          <Txt variant="caps" tone="quiet" maxFontSizeMultiplier={1.5}>
             {isPaired
               ? t('detail.statOf', { name: lineName(metric), stat: t(`detail.stats.${stat}`) })
               : t(`detail.stats.${stat}`)}
@@ -39,5 +46,6 @@ export function StatsTable({ series, summaries }: { series: Plotted; summaries: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', alignItems: 'baseline' },
   cell: { flexGrow: 1 },
 });

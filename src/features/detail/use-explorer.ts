@@ -10,7 +10,7 @@ import { SECOND } from '@/metrics/time';
 
 import type { Scope } from './scope';
 import { useIntervalOf, useRecording, type Plotted, type Recording } from './use-recording';
-import { awayNote } from './wording';
+import { awayNote, lineName } from './wording';
 
 /** Where the owner is looking. It belongs to one subject, and another starts afresh. */
 interface Place {
@@ -30,11 +30,12 @@ function useDrawing(series: Plotted, recording: Recording | undefined, isLive: b
   const dueMs = 2 * useIntervalOf(series[0]) + SECOND;
 
   return useMemo(() => {
-    const lines: Line[] = (recording?.summaries ?? []).map(({ buckets }, index) =>
-      index === 0
-        ? { marks: buckets, type: graphType, tones }
-        : { marks: buckets, type: mirroredType, tones: mirroredTones },
-    );
+    const lines = (recording?.summaries ?? []).map(({ buckets }, index): Line => ({
+      marks: buckets,
+      type: index === 0 ? graphType : mirroredType,
+      tones: index === 0 ? tones : mirroredTones,
+      name: series[1] && lineName(series[index]!.metric),
+    }));
     const gaps = recording
       ? findGaps(lines, recording.period, dueMs)
           // A Live graph that is still filling has missed nothing.
@@ -47,7 +48,7 @@ function useDrawing(series: Plotted, recording: Recording | undefined, isLive: b
     // Zooming stops at one mark: an old hour has nothing finer inside it.
     const finest = min(lines[0]?.marks ?? [], (mark) => mark.span) ?? 0;
     return { lines, gaps, stops: stopsOf(lines, gaps), shortest: Math.max(SHORTEST_VIEW, finest) };
-  }, [recording, isLive, choices, tones, graphType, mirroredTones, mirroredType, dueMs]);
+  }, [series, recording, isLive, choices, tones, graphType, mirroredTones, mirroredType, dueMs]);
 }
 
 /** A graph's data with its zoom and cursor. */

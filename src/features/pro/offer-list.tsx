@@ -42,9 +42,8 @@ export function OfferList({ offers, chosen, onChoose }: Props) {
               iconColor={isChosen ? colors.text : undefined}
               label={t(`pro.offers.${productType}.name`)}
               note={t(`pro.offers.${productType}.note`)}
-            >
-              <Txt variant="heading">{price}</Txt>
-            </Row>
+              reading={<Txt variant="heading">{price}</Txt>}
+            />
           </Tappable>
         );
       })}

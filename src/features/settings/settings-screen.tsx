@@ -122,13 +122,14 @@ function KindRow({ kind }: { kind: Kind }) {
       label={t(`metrics.kinds.${kind}`)}
       testID={`settings-${kind}`}
       onPress={() => router.push(`/metric-settings/${kind}`)}
-    >
-      <Note>
-        {enabled
-          ? t('settings.summary', { type, rate: formatDuration(refreshSeconds * SECOND) })
-          : t('metrics.states.off')}
-      </Note>
-    </LinkRow>
+      reading={
+        <Note>
+          {enabled
+            ? t('settings.summary', { type, rate: formatDuration(refreshSeconds * SECOND) })
+            : t('metrics.states.off')}
+        </Note>
+      }
+    />
   );
 }
 

@@ -109,17 +109,18 @@ const LibraryRow = memo(function LibraryRow({ component, isOn, needsPro, onToggl
         value={isOn}
         onChange={(next) => onToggle(component.key, next)}
         testID={`library-${component.key}`}
-      >
-        {needsPro ? (
-          <ProBadge />
-        ) : (
-          !lack && (
-            <Txt tone="quiet" style={styles.value}>
-              <LiveText store={storeOf(component)} select={textOf} />
-            </Txt>
+        reading={
+          needsPro ? (
+            <ProBadge />
+          ) : (
+            !lack && (
+              <Txt tone="quiet" style={styles.value}>
+                <LiveText store={storeOf(component)} select={textOf} />
+              </Txt>
+            )
           )
-        )}
-      </SwitchRow>
+        }
+      />
     </View>
   );
 });

@@ -4,7 +4,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import Tag from 'lucide-react-native/icons/tag';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
@@ -23,6 +23,7 @@ import { DISPLAYS } from '@/features/preferences/definitions';
 import { usePreference } from '@/features/preferences/preferences';
 import { useKindLook } from '@/features/preferences/use-appearance';
 import { useLiveValue } from '@/features/sampling/live-store';
+import { useTextRoom } from '@/hooks/use-text-scale';
 
 import { hasGraph } from './components';
 import { chosenItems, visibleItems, withDefaults, withDisplay, withOrder, type ChosenItem } from './items';
@@ -85,7 +86,7 @@ const ItemRow = memo(function ItemRow({ component, display, isHidden }: RowProps
   const { key, kind, icon: Icon } = component;
   const { tones } = useKindLook(kind);
   const label = useStatus(component, labelOf);
-  const hasRoomForIcon = useWindowDimensions().width >= 380;
+  const hasRoomForIcon = useTextRoom() >= 380;
   const offered = DISPLAYS.filter((value) => value !== 'graph' || hasGraph(component));
   const options = offered.map((value) => ({
     value,

@@ -69,14 +69,19 @@ export function SourcesDetail({ metric }: { metric: Metric }) {
                   onPress={() => choose(id)}
                   style={[styles.source, id === sourceId && { backgroundColor: colors.chosen }]}
                 >
-                  <Row label={name}>
-                    {!scope.deviceId && (
-                      <MetricSparkline metric={metric} sourceId={id} width={56} height={24} />
-                    )}
-                    <Txt variant="strong" style={styles.value}>
-                      {valueText(metric, reading, choices)}
-                    </Txt>
-                  </Row>
+                  <Row
+                    label={name}
+                    reading={
+                      <View style={styles.reading}>
+                        {!scope.deviceId && (
+                          <MetricSparkline metric={metric} sourceId={id} width={56} height={24} />
+                        )}
+                        <Txt variant="strong" style={styles.value}>
+                          {valueText(metric, reading, choices)}
+                        </Txt>
+                      </View>
+                    }
+                  />
                 </Tappable>
               ))}
             </View>
@@ -89,5 +94,6 @@ export function SourcesDetail({ metric }: { metric: Metric }) {
 
 const styles = StyleSheet.create({
   source: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   value: { minWidth: 72, textAlign: 'right' },
 });
