@@ -25,6 +25,19 @@ async function expectRecording(page, where?: string) {
     .toBeGreaterThan(count + 1);
 }
 
+test('a reload loses no sample', async ({ page, machine }) => {
+  await page.goto('/metric/memory');
+  await page.waitForFunction(() => window.sqlite);
+  machine.setMemory({ available: 4 * 2 ** 30 });
+  await expect(page.getByTestId('stat-max')).toHaveText('75%');
+  machine.setMemory({});
+  await expect(page.getByTestId('reading-ram')).toHaveText('50%');
+  await page.reload();
+  await page.getByTestId('range-1h').click();
+  await expect(page.getByTestId('stat-max')).toHaveText('75%');
+  await expect.poll(() => page.evaluate(() => localStorage['history/parked'])).toBeUndefined();
+});
+
 test('two tabs take turns, and count nothing twice', async ({ page, context }) => {
   const startedAt = Date.now();
   const elsewhere = (tab) => tab.getByRole('heading', { name: 'Open in another tab' });

@@ -26,6 +26,26 @@ describe('recording', () => {
     expect((await rig.last(DAY)).stats).toEqual(expected);
   });
 
+  test('unwritten samples are recovered once by a later launch, unless they were erased', async () => {
+    rig.sample(10);
+    const writing = rig.store.flush();
+    await Promise.resolve();
+    rig.sample(30);
+    const { unwritten } = rig.store;
+    expect(unwritten.map(({ value }) => value)).toEqual([10, 30]);
+    await writing;
+    for (let launch = 0; launch < 2; launch++) {
+      await rig.relaunch();
+      rig.store.recover(unwritten);
+      await rig.store.flush();
+      expect((await rig.last(DAY)).stats).toMatchObject({ avg: 20, covered: 2 * SECOND });
+    }
+    await rig.store.erase(['cpu']);
+    await rig.relaunch();
+    rig.store.recover(unwritten);
+    expect((await rig.last(DAY)).stats).toBeNull();
+  });
+
   test('rollups give the statistics that their samples did, however those were batched', async () => {
     const step = fc.record({
       gap: fc.constantFrom(0, 0, 7, 25 * MINUTE),

@@ -1,10 +1,11 @@
 import type { Database, Sql } from '@/features/database/database';
 import { useStorageTrouble } from '@/features/database/storage-trouble';
+import type { Sample } from '@/features/sampling/publish';
 import type { Tick } from '@/features/sampling/sampler';
 import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
 import type { Kind } from '@/metrics/kinds';
 import { createQueue } from '@/metrics/queue';
-import { DAY, HOUR, SECOND } from '@/metrics/time';
+import { DAY, HOUR, LIVE_POINTS, SECOND } from '@/metrics/time';
 
 import {
   advanceMarks,
@@ -14,7 +15,7 @@ import {
   type AwayPoint,
   type CounterMarks,
 } from './away';
-import { writeBatch } from './batch';
+import { writeBatch, type Track } from './batch';
 import { watchClock, type ClockWatch } from './clock-watch';
 import { readFacts, writeFacts, type ErasedBefore, type Facts } from './facts';
 import type { History, Period } from './history';
@@ -43,6 +44,7 @@ export class HistoryStore implements History {
   erasedBefore: ErasedBefore;
   private readonly inTurn = createQueue();
   private readonly pending = new PendingSamples();
+  private writing: Track[] = [];
   private aways: AwayPoint[] = [];
   private readonly marks: CounterMarks;
   private clock?: ClockWatch;
@@ -78,6 +80,23 @@ export class HistoryStore implements History {
   /** Records ticks from before the database was open, except for time that another tab recorded. */
   catchUp(ticks: readonly Tick[]): void {
     for (const tick of ticks) if (tick.at > this.recordedUntil) this.record(tick);
+  }
+
+  /** The newest of the samples that are not written yet. */
+  get unwritten(): Sample[] {
+    return [...this.writing, ...this.pending.tracks].flatMap(({ points, ...series }) =>
+      points.slice(-LIVE_POINTS).map((point) => ({ ...series, ...point })),
+    );
+  }
+
+  /** Takes what an earlier launch gave as `unwritten`, except what it did write or what has been erased since. */
+  recover(samples: readonly Sample[]): void {
+    for (const sample of samples) {
+      const erasedAt = this.erasedBefore[METRICS[sample.metric].kind] ?? 0;
+      if (sample.at <= Math.max(this.recordedUntil, erasedAt) || sample.at > Date.now()) continue;
+      this.pending.add(sample, erasedAt);
+      this.hasNews = true;
+    }
   }
 
   record({ at, snapshot, samples }: Tick): void {
@@ -120,6 +139,7 @@ export class HistoryStore implements History {
       const [tracks, aways] = [this.pending.take(), this.aways.splice(0)];
       const facts = { deviceId, marks: { ...marks }, clock: this.clock };
       this.hasNews = false;
+      this.writing = tracks;
       try {
         await this.database.transaction(async (sql) => {
           await writeBatch(sql, deviceId, tracks);
@@ -132,6 +152,8 @@ export class HistoryStore implements History {
         this.aways.unshift(...aways);
         this.hasNews = true;
         throw error;
+      } finally {
+        this.writing = [];
       }
     });
   }

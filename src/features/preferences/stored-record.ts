@@ -40,3 +40,7 @@ export async function writeRecord(key: string, { updatedAt, value }: StoredRecor
     useRecordTrouble.setState({ saveFailed: true });
   }
 }
+
+export function removeRecord(key: string): Promise<void> {
+  return AsyncStorage.removeItem(key);
+}

@@ -1,5 +1,6 @@
 import { useHistory } from '@/features/history/history';
 import { HistoryStore } from '@/features/history/history-store';
+import { parkedSamples, parkSamples, unparkSamples } from '@/features/history/parked-samples';
 import { createRollupExchange, useRollupExchange } from '@/features/history/rollup-exchange';
 import { getPreferences, usePreferences } from '@/features/preferences/preferences';
 import { clearTrails, restoreTrails } from '@/features/sampling/live-update';
@@ -14,6 +15,12 @@ let store: HistoryStore | undefined;
 let early: Tick[] = [];
 
 const announceChange = () => useHistory.setState(({ revision }) => ({ revision: revision + 1 }));
+
+async function flush(): Promise<void> {
+  if (!store) return;
+  await store.flush();
+  await unparkSamples();
+}
 
 export const historyService: Service = {
   launch() {
@@ -33,15 +40,19 @@ export const historyService: Service = {
       onErase: clearTrails,
       onChange: announceChange,
     });
+    const parked = await parkedSamples();
+    opened.recover(parked);
     store = opened;
     opened.catchUp(early);
     early = [];
     useHistory.setState({ history: opened });
     useRollupExchange.setState({ exchange: createRollupExchange(opened) });
     restoreTrails(await opened.trails());
+    if (parked.length > 0) await flush();
   },
   resume: () => store?.purgeSoon(),
-  flush: () => store?.flush(),
+  pause: () => store && parkSamples(store.unwritten),
+  flush,
   detach() {
     store?.stop();
     store = undefined;
