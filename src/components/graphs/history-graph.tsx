@@ -10,9 +10,10 @@ import { valueAxis } from './axes';
 import { graphGesture, graphKeys, type GraphControls } from './graph-controls';
 import { markAt, middleOf, overlapOf, stopAt, type Gap, type Line, type Stop } from './marks';
 import { CursorDot, CursorRule } from './plot-cursor';
-import { GapShades, LineNames, TIME_AXIS_HEIGHT, TimeGuides, ValueGuides, type Zone } from './plot-guides';
-import { OVERHANG, PLOT_HEIGHT, PlotLines, plotY } from './plot-lines';
+import { GapShades, LineNames, TimeGuides, ValueGuides, type Zone } from './plot-guides';
+import { PlotLines } from './plot-lines';
 import { PlotMotion } from './plot-motion';
+import { OVERHANG, plotY, TIME_AXIS_HEIGHT, usePlotHeight } from './plot-size';
 import { lengthOf, panWindow, zoomWindow, type TimeWindow } from './time-window';
 import { useMouse } from './use-mouse';
 
@@ -47,6 +48,7 @@ const REACH = 3;
 export function HistoryGraph(props: Props) {
   const { lines, gaps, stops, zones, unit, choices, view, shortest, isZoomed, isLive, cursor } = props;
   const { subject, summary, cursorText, onPick, onHover, onMove, onReset } = props;
+  const height = usePlotHeight() + TIME_AXIS_HEIGHT;
   const surface = useRef<View>(null);
   const [fullWidth, setFullWidth] = useState(0);
   const width = Math.max(1, fullWidth - (unit === 'percent' || unit === 'celsius' ? 38 : 60));
@@ -90,7 +92,7 @@ export function HistoryGraph(props: Props) {
         aria-valuenow={index < 0 ? stops.length : index + 1}
         aria-valuetext={cursorText}
         onLayout={(event) => setFullWidth(event.nativeEvent.layout.width)}
-        style={styles.surface}
+        style={{ height }}
       >
         {fullWidth > 0 && (
           <Plot
@@ -134,10 +136,11 @@ function Plot({
   glides,
 }: PlotProps) {
   const axis = useValueAxis(lines, unit, choices);
+  const height = usePlotHeight();
   return (
     <View aria-hidden style={styles.layers}>
       <ValueGuides axis={axis} zones={zones} width={width} />
-      <View style={[styles.clip, { width: width + OVERHANG }]}>
+      <View style={[styles.clip, { width: width + OVERHANG, height }]}>
         <PlotMotion subject={subject} liveView={glides ? view : undefined} width={width}>
           <GapShades gaps={gaps} view={view} width={width} />
           <PlotLines lines={lines} view={view} axis={axis} width={width} />
@@ -150,7 +153,7 @@ function Plot({
           <CursorRule x={cursorX} />
           {lines.map(({ marks, tones }, line) => {
             const mark = markAt(marks, cursor);
-            const y = mark && plotY(axis.shareOf(mark.value, line));
+            const y = mark && plotY(axis.shareOf(mark.value, line), height);
             return y !== undefined && <CursorDot key={line} x={cursorX} y={y} color={tones.fill} />;
           })}
         </>
@@ -160,7 +163,6 @@ function Plot({
 }
 
 const styles = StyleSheet.create({
-  surface: { height: PLOT_HEIGHT + TIME_AXIS_HEIGHT },
   layers: { flex: 1, pointerEvents: 'none' },
-  clip: { height: PLOT_HEIGHT, overflow: 'hidden' },
+  clip: { overflow: 'hidden' },
 });

@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useColors } from '@/constants/theme';
 
-import { PLOT_HEIGHT } from './plot-lines';
+import { TIME_AXIS_HEIGHT } from './plot-size';
 
 const GLIDE = { duration: 70 };
 const DOT = 12;
@@ -23,7 +23,7 @@ export function CursorDot({ x, y, color }: { x: number; y: number; color: string
 }
 
 const styles = StyleSheet.create({
-  rule: { position: 'absolute', left: -0.5, width: 1, height: PLOT_HEIGHT },
+  rule: { position: 'absolute', left: -0.5, width: 1, top: 0, bottom: TIME_AXIS_HEIGHT },
   dot: {
     position: 'absolute',
     left: -DOT / 2,

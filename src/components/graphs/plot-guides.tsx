@@ -9,7 +9,7 @@ import { useTextScale } from '@/hooks/use-text-scale';
 
 import { timeTicks, type ValueAxis } from './axes';
 import { overlapOf, type Gap, type Line } from './marks';
-import { PLOT_HEIGHT, PLOT_INSET, plotY } from './plot-lines';
+import { PLOT_INSET, plotY, TIME_AXIS_HEIGHT, usePlotHeight } from './plot-size';
 import { lengthOf, type TimeWindow } from './time-window';
 
 /** A named stretch of the value axis. */
@@ -23,7 +23,6 @@ export interface Zone {
 const LABEL_LINE = 16;
 const MOST_LABEL_SCALE = 1.1;
 const TIME_LABEL_WIDTH = 80;
-export const TIME_AXIS_HEIGHT = 20;
 
 function AxisLabel({ text, style }: { text: string; style: object }) {
   return (
@@ -35,11 +34,12 @@ function AxisLabel({ text, style }: { text: string; style: object }) {
 
 export function ValueGuides({ axis, zones, width }: { axis: ValueAxis; zones?: Zone[]; width: number }) {
   const { hairline } = useColors();
+  const plotHeight = usePlotHeight();
   return (
     <>
       {zones?.map(({ from, to, label, color }) => {
-        const top = plotY(axis.shareOf(to, 0));
-        const height = plotY(axis.shareOf(from, 0)) - top;
+        const top = plotY(axis.shareOf(to, 0), plotHeight);
+        const height = plotY(axis.shareOf(from, 0), plotHeight) - top;
         return (
           <View
             key={label}
@@ -50,7 +50,7 @@ export function ValueGuides({ axis, zones, width }: { axis: ValueAxis; zones?: Z
         );
       })}
       {axis.ticks.map(({ share, label }, index) => (
-        <View key={index} style={[styles.rule, { top: plotY(share) }]}>
+        <View key={index} style={[styles.rule, { top: plotY(share, plotHeight) }]}>
           <View style={{ width, height: 1, backgroundColor: hairline }} />
           <AxisLabel text={label} style={styles.valueLabel} />
         </View>
@@ -112,11 +112,11 @@ const styles = StyleSheet.create({
   rule: { position: 'absolute', left: 0, right: 0 },
   valueLabel: { position: 'absolute', right: 0, top: -LABEL_LINE / 2 },
   above: { top: PLOT_INSET + 1 },
-  below: { top: PLOT_HEIGHT - PLOT_INSET - LABEL_LINE },
+  below: { bottom: TIME_AXIS_HEIGHT + PLOT_INSET },
   zoneLabel: { paddingLeft: SPACING.xs, paddingTop: 1 },
   timeLabel: {
     position: 'absolute',
-    top: PLOT_HEIGHT,
+    bottom: TIME_AXIS_HEIGHT - LABEL_LINE,
     width: TIME_LABEL_WIDTH,
     marginLeft: -TIME_LABEL_WIDTH / 2,
     textAlign: 'center',

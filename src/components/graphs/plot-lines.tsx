@@ -4,16 +4,8 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { ValueAxis } from './axes';
 import { linePaths } from './line-paths';
 import type { Line } from './marks';
+import { OVERHANG, plotY, usePlotHeight } from './plot-size';
 import type { TimeWindow } from './time-window';
-
-export const PLOT_HEIGHT = 196;
-/** Keeps a stroke at either end of the scale whole. */
-export const PLOT_INSET = 8;
-
-/** Keeps the newest dot whole. */
-export const OVERHANG = 3;
-
-export const plotY = (share: number): number => PLOT_INSET + share * (PLOT_HEIGHT - 2 * PLOT_INSET);
 
 interface Props {
   lines: readonly Line[];
@@ -23,11 +15,17 @@ interface Props {
 }
 
 export function PlotLines({ lines, view, axis, width }: Props) {
+  const height = usePlotHeight();
   return (
-    <Svg width={width + OVERHANG} height={PLOT_HEIGHT} style={styles.overGaps}>
+    <Svg width={width + OVERHANG} height={height} style={styles.overGaps}>
       {lines.map((line, index) => {
-        const yOf = (value: number) => plotY(axis.shareOf(value, index));
-        const { band, fill, stroke, dots } = linePaths(line, { view, width, zeroY: plotY(axis.zero), yOf });
+        const yOf = (value: number) => plotY(axis.shareOf(value, index), height);
+        const { band, fill, stroke, dots } = linePaths(line, {
+          view,
+          width,
+          zeroY: plotY(axis.zero, height),
+          yOf,
+        });
         const color = line.tones.fill;
         return (
           <G key={index} fill="none" strokeLinecap="round" strokeLinejoin="round">

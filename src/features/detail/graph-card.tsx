@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { HistoryGraph } from '@/components/graphs/history-graph';
 import { markAt } from '@/components/graphs/marks';
-import { TIME_AXIS_HEIGHT, type Zone } from '@/components/graphs/plot-guides';
-import { PLOT_HEIGHT } from '@/components/graphs/plot-lines';
+import type { Zone } from '@/components/graphs/plot-guides';
+import { TIME_AXIS_HEIGHT, usePlotHeight } from '@/components/graphs/plot-size';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Note, Txt } from '@/components/ui/txt';
@@ -49,6 +49,7 @@ export function GraphCard({ series, explorer, zones }: Props) {
   const choices = useUnitChoices();
   const { recording, drawing, view, cursor, isZoomed } = explorer;
   const { lines, gaps, stops, shortest } = drawing;
+  const minHeight = usePlotHeight() + TIME_AXIS_HEIGHT;
   const isEmpty = stops.length === 0 && !isZoomed;
 
   const cursorValues = series.map(({ metric }, index) => {
@@ -60,7 +61,7 @@ export function GraphCard({ series, explorer, zones }: Props) {
 
   return (
     <Card>
-      <View style={[styles.plot, isEmpty && styles.empty]}>
+      <View style={[{ minHeight }, isEmpty && styles.empty]}>
         {isEmpty && <EmptyPlot series={series} explorer={explorer} />}
         {!isEmpty && recording && view && (
           <HistoryGraph
@@ -95,7 +96,6 @@ export function GraphCard({ series, explorer, zones }: Props) {
 }
 
 const styles = StyleSheet.create({
-  plot: { minHeight: PLOT_HEIGHT + TIME_AXIS_HEIGHT },
   empty: { justifyContent: 'center', gap: SPACING.sm },
   centred: { textAlign: 'center' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 18 },
