@@ -1,5 +1,5 @@
 import { max } from 'd3-array';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -26,6 +26,8 @@ interface Props {
   unit: NumberUnit;
   choices: UnitChoices;
   view: TimeWindow;
+  /** With the value axis's labels. 0 until it is measured. */
+  fullWidth: number;
   /** How far it zooms in, in milliseconds. */
   shortest: number;
   isZoomed: boolean;
@@ -47,10 +49,9 @@ const REACH = 3;
 
 export function HistoryGraph(props: Props) {
   const { lines, gaps, stops, zones, unit, choices, view, shortest, isZoomed, isLive, cursor } = props;
-  const { subject, summary, cursorText, onPick, onHover, onMove, onReset } = props;
+  const { fullWidth, subject, summary, cursorText, onPick, onHover, onMove, onReset } = props;
   const height = usePlotHeight() + TIME_AXIS_HEIGHT;
   const surface = useRef<View>(null);
-  const [fullWidth, setFullWidth] = useState(0);
   const width = Math.max(1, fullWidth - (unit === 'percent' || unit === 'celsius' ? 38 : 60));
   const msPerPixel = lengthOf(view) / width;
   const index = cursor ? stops.indexOf(cursor) : -1;
@@ -91,7 +92,6 @@ export function HistoryGraph(props: Props) {
         aria-valuemax={stops.length}
         aria-valuenow={index < 0 ? stops.length : index + 1}
         aria-valuetext={cursorText}
-        onLayout={(event) => setFullWidth(event.nativeEvent.layout.width)}
         style={{ height }}
       >
         {fullWidth > 0 && (

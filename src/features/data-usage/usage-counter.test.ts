@@ -4,6 +4,7 @@ import { setPreference, usePreferences } from '@/features/preferences/preference
 import { absentSnapshot } from '@/metrics/snapshot';
 import { DAY, HOUR, MINUTE, SECOND } from '@/metrics/time';
 
+import { parkedReading } from './parked-reading';
 import { fakeDevice } from './testing/fake-device';
 import { UsageCounter } from './usage-counter';
 import { useUsage } from './usage-store';
@@ -15,6 +16,7 @@ const today = () => summary().today.all;
 let device, database, stops;
 
 beforeEach(async () => {
+  await parkedReading.clear();
   database = await memoryDatabase();
   device = fakeDevice('2027-01-10T12:00');
   stops = [];
@@ -54,11 +56,11 @@ async function launch(system = null) {
   return app;
 }
 
-test('totals follow each tick, while writes are 10 s apart and nothing more is fetched', async () => {
+test('totals follow each tick, while writes are 20 s apart and nothing more is fetched', async () => {
   const { tick, source } = await launch();
   const writes = jest.spyOn(database, 'transaction');
   source.fetch.mockClear();
-  for (let second = 1; second <= 30; second++) {
+  for (let second = 1; second <= 60; second++) {
     await pass(SECOND);
     device.move('wlan0', 100);
     tick();
@@ -112,6 +114,23 @@ test('bytes from before a reset outlast a crash just after it', async () => {
   kill();
   await launch();
   expect(today()).toMatchObject({ total: 100, atLeast: false });
+});
+
+test('bytes that a closing page could not save outlast a reboot, and count once', async () => {
+  const { counter, tick } = await launch();
+  await pass(SECOND);
+  device.move('wlan0', 100);
+  tick();
+  counter.pause(false);
+  kill();
+  device.reboot();
+  await pass(HOUR);
+  device.move('wlan0', 20);
+  for (let launches = 0; launches < 2; launches++) {
+    await launch();
+    expect(today().total).toBe(120);
+    kill();
+  }
 });
 
 test('a background refresh beside the app counts nothing twice', async () => {

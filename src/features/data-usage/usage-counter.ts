@@ -11,13 +11,15 @@ import { MINUTE, SECOND } from '@/metrics/time';
 import { countReading, type NetworkReading } from './count-reading';
 import type { Ledger } from './ledger';
 import { eraseLedger, readLedger, saveLedger } from './ledger-storage';
+import { countParked, parkedReading } from './parked-reading';
 import { carrierFigure } from './plan-status';
 import { applySystemTotals } from './system-totals';
 import { summarize, useUsage } from './usage-store';
 
 /** In front, the counters are fetched when the graphs have not brought them for this long. */
 const POLL_MS = 5 * SECOND;
-const POLLS_A_SAVE = 2;
+/** What a crash leaves unsaved is still in the counters, and the next launch counts it. */
+const POLLS_A_SAVE = 4;
 
 /** Feeds readings to the ledger, publishes its totals and saves it. */
 export class UsageCounter {
@@ -25,6 +27,7 @@ export class UsageCounter {
   private ledger?: Ledger;
   /** The launch's first reading, which can come before the database does. */
   private early?: NetworkReading;
+  private last?: NetworkReading;
   private absence: Absence = 'waiting';
   private isInFront = false;
   /** Whether the app has been in front ever since the last reading. */
@@ -53,6 +56,7 @@ export class UsageCounter {
 
   async attach(database: Database): Promise<void> {
     const ledger = await database.transaction(readLedger);
+    await countParked(ledger);
     if (this.early && ledger.revision === 0) countReading(ledger, this.early, false);
     this.early = undefined;
     this.database = database;
@@ -83,6 +87,7 @@ export class UsageCounter {
   pause(keepsRunning: boolean): void {
     this.isInFront = false;
     clearInterval(this.timer);
+    if (this.ledger && this.last) void parkedReading.park(this.last);
     if (keepsRunning) this.repeat(MINUTE, () => this.flush());
   }
 
@@ -119,6 +124,7 @@ export class UsageCounter {
   async erase(): Promise<void> {
     await this.withStorage(async (database) => {
       this.ledger = await eraseLedger(database, Date.now());
+      await parkedReading.clear();
     });
     await this.flush();
     this.publish();
@@ -146,9 +152,10 @@ export class UsageCounter {
   private take(snapshot: Snapshot, at: number): void {
     if (!getPreferences().countUsage) return;
     const { clock, network } = snapshot;
-    if (!clock || !network) this.absence = absenceOf(snapshot, 'network');
-    else if (!this.ledger) this.early ??= { at, clock, network };
-    else if (countReading(this.ledger, { at, clock, network }, this.wasOpen)) void this.save();
+    this.last = clock && network && { at, clock, network };
+    if (!this.last) this.absence = absenceOf(snapshot, 'network');
+    else if (!this.ledger) this.early ??= this.last;
+    else if (countReading(this.ledger, this.last, this.wasOpen)) void this.save();
     this.wasOpen = this.isInFront && network !== undefined;
     this.isFresh = true;
     this.publish();

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { readRecord, writeRecord } from '@/features/preferences/stored-record';
 
 import type { Database, Sql, SqlValue } from './database';
-import { createTables, FORMAT, PAGE_BYTES } from './schema';
+import { createTables, FORMAT } from './schema';
 import { serialDatabase } from './serial-database';
 import { useStorageTrouble, type SetAsideReason } from './storage-trouble';
 
@@ -16,9 +16,9 @@ export interface OpenDatabase extends Database {
 const FILE_NUMBER_KEY = 'database/file-number';
 
 /** The page cache holds a whole month of history, so that a range opens without going back to the file. */
-const SETTINGS = `PRAGMA page_size = ${PAGE_BYTES}; PRAGMA cache_size = -12000; PRAGMA temp_store = MEMORY;
+const SETTINGS = `PRAGMA page_size = 4096; PRAGMA cache_size = -12000; PRAGMA temp_store = MEMORY;
   PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL;
-  PRAGMA wal_autocheckpoint = 512; PRAGMA journal_size_limit = 2000000`;
+  PRAGMA wal_autocheckpoint = 256; PRAGMA journal_size_limit = 2000000`;
 
 /** A browser has no shared memory for the write-ahead log, which then needs the file to itself. */
 const LOCKING = Platform.OS === 'web' ? 'PRAGMA locking_mode = EXCLUSIVE' : 'PRAGMA busy_timeout = 5000';

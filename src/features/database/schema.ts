@@ -2,8 +2,6 @@ import type { Database } from './database';
 import { USAGE_TABLES } from './usage-tables';
 
 export const FORMAT = 1;
-/** Small, because a batch rewrites several pages for a few bytes each. */
-export const PAGE_BYTES = 2048;
 
 /** Keys lead with time, so that a batch touches the few pages at each table's end. */
 const HISTORY_TABLES = [

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -50,6 +51,8 @@ export function GraphCard({ series, explorer, zones }: Props) {
   const { recording, drawing, view, cursor, isZoomed } = explorer;
   const { lines, gaps, stops, shortest } = drawing;
   const minHeight = usePlotHeight() + TIME_AXIS_HEIGHT;
+  // Measured here, so that a new range is drawn in the frame that brings its data.
+  const [fullWidth, setFullWidth] = useState(0);
   const isEmpty = stops.length === 0 && !isZoomed;
 
   const cursorValues = series.map(({ metric }, index) => {
@@ -61,11 +64,14 @@ export function GraphCard({ series, explorer, zones }: Props) {
 
   return (
     <Card>
-      <View style={[{ minHeight }, isEmpty && styles.empty]}>
+      <View
+        style={[{ minHeight }, isEmpty && styles.empty]}
+        onLayout={({ nativeEvent }) => setFullWidth(nativeEvent.layout.width)}
+      >
         {isEmpty && <EmptyPlot series={series} explorer={explorer} />}
         {!isEmpty && recording && view && (
           <HistoryGraph
-            {...{ lines, gaps, stops, shortest, zones, choices, view, cursor, isZoomed }}
+            {...{ lines, gaps, stops, shortest, zones, choices, view, cursor, isZoomed, fullWidth }}
             unit={METRICS[series[0].metric].unit as NumberUnit}
             isLive={explorer.isLive}
             subject={explorer.subject}

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import { createTables, PAGE_BYTES } from '../schema';
+import { createTables } from '../schema';
 import { serialDatabase } from '../serial-database';
 
 /** A real SQLite in memory: a copy of the file `bytes`, or else an empty one. */
@@ -22,9 +22,6 @@ export async function memorySqlite(bytes?: Uint8Array) {
 export async function memoryDatabase(bytes?: Uint8Array) {
   const sqlite = await memorySqlite(bytes);
   const database = serialDatabase(sqlite);
-  if (!bytes) {
-    await database.run(`PRAGMA page_size = ${PAGE_BYTES}`);
-    await createTables(database);
-  }
+  if (!bytes) await createTables(database);
   return { ...database, bytes: sqlite.bytes };
 }

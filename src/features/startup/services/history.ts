@@ -1,6 +1,6 @@
 import { useHistory } from '@/features/history/history';
 import { HistoryStore } from '@/features/history/history-store';
-import { parkedSamples, parkSamples, unparkSamples } from '@/features/history/parked-samples';
+import { parkedSamples } from '@/features/history/parked-samples';
 import { createRollupExchange, useRollupExchange } from '@/features/history/rollup-exchange';
 import { getPreferences, usePreferences } from '@/features/preferences/preferences';
 import { clearTrails, restoreTrails } from '@/features/sampling/live-update';
@@ -19,7 +19,7 @@ const announceChange = () => useHistory.setState(({ revision }) => ({ revision: 
 async function flush(): Promise<void> {
   if (!store) return;
   await store.flush();
-  await unparkSamples();
+  await parkedSamples.clear();
 }
 
 export const historyService: Service = {
@@ -40,7 +40,7 @@ export const historyService: Service = {
       onErase: clearTrails,
       onChange: announceChange,
     });
-    const parked = await parkedSamples();
+    const parked = (await parkedSamples.read()) ?? [];
     opened.recover(parked);
     store = opened;
     opened.catchUp(early);
@@ -51,7 +51,7 @@ export const historyService: Service = {
     if (parked.length > 0) await flush();
   },
   resume: () => store?.purgeSoon(),
-  pause: () => store && parkSamples(store.unwritten),
+  pause: () => store && parkedSamples.park(store.unwritten),
   flush,
   detach() {
     store?.stop();
