@@ -47,7 +47,6 @@ module.exports = defineConfig([
           message: 'Import each icon from lucide-react-native/icons/: the root doubles the bundle.',
           allowTypeImports: true,
         },
-        { name: 'date-fns', message: 'Import each function from its own path: Metro keeps the rest.' },
       ],
       'no-restricted-syntax': [
         'error',

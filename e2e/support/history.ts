@@ -26,7 +26,7 @@ const TYPICAL = {
 };
 
 /** The processor's spikes in full history, highest first. */
-export const SPIKES = [
+const SPIKES = [
   { ago: 12 * DAY, value: 99, lasts: SECOND },
   { ago: 5 * HOUR, value: 93, lasts: SECOND },
   { ago: 20 * MINUTE, value: 88, lasts: 20 * SECOND },
@@ -55,7 +55,7 @@ function valueAt(metric, index: number, at: number, now: number) {
   );
 }
 
-export interface HistoryShape {
+interface HistoryShape {
   /** `full`: 30 days without a gap. `sparse`: two minutes a day, the last of them ten minutes ago. */
   shape?: 'full' | 'sparse';
   series?: number;

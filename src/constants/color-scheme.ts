@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 export type ColorScheme = 'light' | 'dark';
 export const SCHEME_CHOICES = ['system', 'light', 'dark'] as const;
-export type SchemeChoice = (typeof SCHEME_CHOICES)[number];
+type SchemeChoice = (typeof SCHEME_CHOICES)[number];
 
 const useSchemeChoice = create<SchemeChoice>(() => 'system');
 

@@ -1,4 +1,5 @@
-import type { MetricId, Unit } from '@/metrics/catalogue';
+import { METRICS, type MetricId, type Unit } from '@/metrics/catalogue';
+import { pressureBand } from '@/metrics/pressure';
 import { hasValue, type Reading } from '@/metrics/reading';
 import { CHARGE_STATES, THERMAL_STATES } from '@/metrics/snapshot';
 import { DAY, HOUR, MINUTE, SECOND } from '@/metrics/time';
@@ -47,6 +48,14 @@ export function showReading(reading: Reading, unit: Unit, choices: UnitChoices):
 export function formatReading(reading: Reading, unit: Unit, choices: UnitChoices): string {
   const shown = showReading(reading, unit, choices);
   return shown.number + shown.unit;
+}
+
+export function valueText(metric: MetricId, reading: Reading, choices: UnitChoices): string {
+  return formatReading(reading, METRICS[metric].unit, choices);
+}
+
+export function pressureText(percent: number): string {
+  return i18n.t(`metrics.pressure.${pressureBand(percent)}`);
 }
 
 const TIME_STYLES = {

@@ -17,7 +17,7 @@ export type Unit =
   | 'chargeState'
   | 'flag';
 
-export interface Metric {
+interface Metric {
   /** The kind that holds its settings and sets its rate. */
   kind: Kind;
   /** What a source must fetch for it. */

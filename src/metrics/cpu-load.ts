@@ -10,7 +10,7 @@ interface Spent {
 }
 
 /** Percentages. Undefined where no time passed, or a core has no earlier reading. */
-export interface CpuLoad {
+interface CpuLoad {
   total: number | undefined;
   cores: { id: string; percent: number | undefined }[];
 }

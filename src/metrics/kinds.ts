@@ -14,7 +14,7 @@ export const GRAPH_TYPES = ['line', 'bar', 'area'] as const;
 export type GraphType = (typeof GRAPH_TYPES)[number];
 
 export const REFRESH_CHOICES = [1, 2, 5, 10, 30] as const;
-export type RefreshSeconds = (typeof REFRESH_CHOICES)[number];
+type RefreshSeconds = (typeof REFRESH_CHOICES)[number];
 
 interface KindEntry {
   group: Group;

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { snapshotSchema } from './snapshot';
 
 export const HELPER_VERSION = '1.5.0';
-export const MIN_HELPER_VERSION = '1.5.0';
+const MIN_HELPER_VERSION = '1.5.0';
 
 /** Browser storage belongs to an origin, so the host and the default port never change. */
 export const HELPER_HOST = '127.0.0.1';

@@ -18,7 +18,7 @@ type Ladder = typeof BYTES | typeof BINARY_BYTES | typeof BYTE_RATES | typeof BI
 export type UnitSymbol = Ladder[number] | 'percent' | 'celsius' | 'fahrenheit' | 'rpm' | 'count';
 
 /** How a value is shown: `value * factor + offset`, with at most `digits` decimals. */
-export interface Scale {
+interface Scale {
   factor: number;
   offset: number;
   digits: number;

@@ -3,7 +3,7 @@ import { isGap } from '@/metrics/reading';
 import { middleOf, stretchOf, type Line, type Mark } from './marks';
 import { lengthOf, type TimeWindow } from './time-window';
 
-export interface Frame {
+interface Frame {
   view: TimeWindow;
   width: number;
   /** Where bars and areas stand. */
@@ -11,7 +11,7 @@ export interface Frame {
   yOf(value: number): number;
 }
 
-export interface LinePaths {
+interface LinePaths {
   /** From each mark's lowest value to its highest. */
   band: string;
   /** The area, or the bars. */

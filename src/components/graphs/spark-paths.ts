@@ -9,7 +9,7 @@ const STEP = SPARK_WIDTH / LIVE_POINTS;
 /** Keeps the stroke inside the box. */
 const INSET = 8;
 
-export interface SparkPaths {
+interface SparkPaths {
   stroke: string;
   fill: string;
 }

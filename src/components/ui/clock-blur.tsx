@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, useColors } from '@/constants/theme';
 
-export interface ClockBlurProps {
+interface ClockBlurProps {
   offset: SharedValue<number>;
 }
 

@@ -37,7 +37,7 @@ export function leaveScreen(): void {
 }
 
 /** The margin at a screen's sides. */
-export function useEdge(): number {
+function useEdge(): number {
   return useWindowDimensions().width < 360 ? SPACING.lg : SPACING.xl;
 }
 

@@ -1,7 +1,7 @@
 import type { LiveMetric } from '@/features/sampling/live-store';
-import { formatReading, sourceName } from '@/locales/format';
+import { sourceName, valueText } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
-import { HEADLINE, METRICS, type MetricId } from '@/metrics/catalogue';
+import { HEADLINE, type MetricId } from '@/metrics/catalogue';
 import type { Group } from '@/metrics/kinds';
 import { hasValue, type Absence } from '@/metrics/reading';
 import type { UnitChoices } from '@/metrics/units';
@@ -26,7 +26,7 @@ export function noteOf(group: Group, metrics: Metrics, choices: UnitChoices): st
   const headline = headlineOf(group, metrics);
   const { reading, sources, estimated } = metrics[headline];
   const has = (metric: MetricId) => hasValue(metrics[metric].reading);
-  const text = (metric: MetricId) => formatReading(metrics[metric].reading, METRICS[metric].unit, choices);
+  const text = (metric: MetricId) => valueText(metric, metrics[metric].reading, choices);
   if (reading === 'waiting') return i18n.t('metrics.absence.waiting');
   if (headline === 'cpuClock') return i18n.t('metrics.names.cpuClock');
   if (estimated) return i18n.t('common.estimate');

@@ -48,12 +48,12 @@ export interface LedgerState {
   figure?: CarrierFigure;
 }
 
-export interface Stretch {
+interface Stretch {
   from: number;
   to: number;
 }
 
-export interface Movement extends Stretch {
+interface Movement extends Stretch {
   connection: Connection;
   direction: 'down' | 'up';
   bytes: number;

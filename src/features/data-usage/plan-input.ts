@@ -1,7 +1,7 @@
 export type AmountError = 'empty' | 'notAnAmount' | 'ambiguous' | 'unknownUnit' | 'tooLarge';
 
 const LARGEST_BYTES = 1e15;
-export const LONGEST_INPUT = 32;
+const LONGEST_INPUT = 32;
 
 const AMOUNT = /^([\d.,' ]*\d[.,]?) ?(\p{L}*)$/u;
 const UNIT = /^(?:([kmgt])(i)?[bo]?|(kilo|mega|giga?|tera)(?:bytes?|s)?|b|bytes?)$/;

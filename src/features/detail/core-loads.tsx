@@ -9,9 +9,8 @@ import { Note, Txt } from '@/components/ui/txt';
 import { RADII, SPACING, useColors } from '@/constants/theme';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveMetric, type LiveSource } from '@/features/sampling/live-store';
+import { valueText } from '@/locales/format';
 import { hasValue } from '@/metrics/reading';
-
-import { valueText } from './wording';
 
 /** More cores than this are drawn as one picture, which costs the same whatever their number. */
 const MOST_LISTED = 16;

@@ -12,6 +12,7 @@ import { Note, Txt } from '@/components/ui/txt';
 import { SPACING, useColors } from '@/constants/theme';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useReading } from '@/features/sampling/live-store';
+import { valueText } from '@/locales/format';
 import { METRICS } from '@/metrics/catalogue';
 import type { NumberUnit } from '@/metrics/units';
 
@@ -19,7 +20,7 @@ import { periodText } from './periods';
 import { StatsTable } from './stats-table';
 import type { Explorer } from './use-explorer';
 import type { Plotted } from './use-recording';
-import { dotted, lineName, recordedText, spokenSummary, valueText } from './wording';
+import { dotted, lineName, recordedText, spokenSummary } from './wording';
 
 interface Props {
   series: Plotted;

@@ -9,14 +9,14 @@ import { SPACING } from '@/constants/theme';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { liveSeries } from '@/features/sampling/live-series';
 import { useLiveValue } from '@/features/sampling/live-store';
-import { showReading } from '@/locales/format';
+import { showReading, valueText } from '@/locales/format';
 import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
 
 import { LineLabel } from './line-label';
 import { periodText, timeText } from './periods';
 import type { Explorer } from './use-explorer';
 import type { Plotted } from './use-recording';
-import { dotted, lineName, valueText } from './wording';
+import { dotted, lineName } from './wording';
 
 const TEST_IDS: Partial<Record<MetricId, string>> = { netDown: 'rate-down', netUp: 'rate-up' };
 

@@ -9,10 +9,11 @@ import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveMetric, useLiveValue } from '@/features/sampling/live-store';
+import { valueText } from '@/locales/format';
 import type { Reading } from '@/metrics/reading';
 import { LINK_TYPES, type Link } from '@/metrics/snapshot';
 
-import { dotted, valueText } from './wording';
+import { dotted } from './wording';
 
 /** A container host has hundreds. */
 const LISTED_AT_FIRST = 6;

@@ -11,13 +11,13 @@ import { Txt } from '@/components/ui/txt';
 import { KIND_ICONS } from '@/constants/icons';
 import { useHistory, type Moment } from '@/features/history/history';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
-import { sourceName } from '@/locales/format';
+import { pressureText, sourceName, valueText } from '@/locales/format';
 import { METRIC_IDS, METRICS, type MetricId } from '@/metrics/catalogue';
 
 import { hourAround, periodText, timeText } from './periods';
 import { useLatest } from './use-latest';
 import type { Plotted } from './use-recording';
-import { dotted, pressureText, valueText } from './wording';
+import { dotted } from './wording';
 
 /** Pressure repeats RAM, and the rest move too slowly to explain a moment. */
 const LEFT_OUT: readonly MetricId[] = ['pressure', 'diskUsed', 'diskFree', 'btBattery'];

@@ -5,11 +5,11 @@ import { LinkRow } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
 import type { Summary } from '@/features/history/history';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
-import { formatDuration } from '@/locales/format';
+import { formatDuration, valueText } from '@/locales/format';
 
 import { timeText } from './periods';
 import type { Plotted } from './use-recording';
-import { dotted, lineName, valueText } from './wording';
+import { dotted, lineName } from './wording';
 
 /** Shared between the lines. */
 const MOST_PEAKS = 4;

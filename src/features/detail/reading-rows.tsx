@@ -7,9 +7,8 @@ import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useReading } from '@/features/sampling/live-store';
+import { valueText } from '@/locales/format';
 import type { MetricId } from '@/metrics/catalogue';
-
-import { valueText } from './wording';
 
 /** A battery that keeps these to itself has them all the same. */
 const UNKNOWN_WHEN_MISSING: readonly MetricId[] = ['batteryHealth', 'batteryCycles'];

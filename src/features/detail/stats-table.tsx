@@ -6,10 +6,11 @@ import { SPACING } from '@/constants/theme';
 import type { Summary } from '@/features/history/history';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useIsCramped } from '@/hooks/use-text-scale';
+import { valueText } from '@/locales/format';
 import { METRICS } from '@/metrics/catalogue';
 
 import type { Plotted } from './use-recording';
-import { lineName, valueText } from './wording';
+import { lineName } from './wording';
 
 const STATS = ['min', 'avg', 'max'] as const;
 const ALIGN = { min: 'flex-start', avg: 'center', max: 'flex-end' } as const;
@@ -32,8 +33,8 @@ export function StatsTable({ series, summaries }: { series: Plotted; summaries: 
         >
           <Txt variant="caps" tone="quiet" maxFontSizeMultiplier={1.5}>
             {isPaired
-              ? t('detail.statOf', { name: lineName(metric), stat: t(`detail.stats.${stat}`) })
-              : t(`detail.stats.${stat}`)}
+              ? t('detail.statOf', { name: lineName(metric), stat: t(`metrics.stats.${stat}`) })
+              : t(`metrics.stats.${stat}`)}
           </Txt>
           <Txt variant={variant} testID={`stat-${stat}${index ? `-${metric}` : ''}`}>
             {valueText(metric, summaries?.[index]?.stats?.[stat] ?? 'noValue', choices)}

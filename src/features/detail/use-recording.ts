@@ -19,7 +19,7 @@ import { useLatest } from './use-latest';
 /** One series, or two that mirror each other. */
 export type Plotted = readonly [SeriesId] | readonly [SeriesId, SeriesId];
 
-export interface Request {
+interface Request {
   series: Plotted;
   range: Range;
   deviceId: string | undefined;

@@ -2,10 +2,9 @@ import { greatest } from 'd3-array';
 
 import { overlapOf, type Gap } from '@/components/graphs/marks';
 import type { Away } from '@/features/history/history';
-import { formatDuration, formatReading } from '@/locales/format';
+import { formatDuration, formatReading, valueText } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
-import { METRICS, type MetricId } from '@/metrics/catalogue';
-import { pressureBand } from '@/metrics/pressure';
+import type { MetricId } from '@/metrics/catalogue';
 import { hasValue, type Reading } from '@/metrics/reading';
 import type { UnitChoices } from '@/metrics/units';
 
@@ -13,14 +12,6 @@ import { timeText } from './periods';
 import type { Plotted, Recording } from './use-recording';
 
 export const dotted = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
-
-export function valueText(metric: MetricId, reading: Reading, choices: UnitChoices): string {
-  return formatReading(reading, METRICS[metric].unit, choices);
-}
-
-export function pressureText(reading: Reading): string | undefined {
-  return hasValue(reading) ? i18n.t(`metrics.pressure.${pressureBand(reading)}`) : undefined;
-}
 
 /** The short name of one of two mirrored lines, or else the metric's own. */
 export function lineName(metric: MetricId): string {

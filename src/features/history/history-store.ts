@@ -33,6 +33,8 @@ interface Options {
 
 /** Leaves half a second for the write, so that a crash costs 10 s at most. */
 const BATCH_MS = 9.5 * SECOND;
+/** The launch's purge goes with the first batch, and brings the file into the cache before a range is opened. */
+const FIRST_BATCH_MS = SECOND;
 /** After this many ticks with no clock, the metrics that come with one must be switched off. */
 const CLOCKLESS_TICKS = 5;
 
@@ -52,6 +54,7 @@ export class HistoryStore implements History {
   private ticksUntilOwnClock = CLOCKLESS_TICKS;
   private purgedAt?: number;
   private isPurgeDue = false;
+  private batchMs = FIRST_BATCH_MS;
   private hasNews = false;
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -112,7 +115,7 @@ export class HistoryStore implements History {
     }
     this.hasNews = true;
     // A failure is reported by the database, and its batch is tried again with the next.
-    this.timer ??= setTimeout(() => void this.flush().catch(() => {}), BATCH_MS);
+    this.timer ??= setTimeout(() => void this.flush().catch(() => {}), this.batchMs);
   }
 
   /** The purge follows the next reading, which shows whether the wall clock can be trusted. */
@@ -127,6 +130,7 @@ export class HistoryStore implements History {
 
   flush(): Promise<void> {
     this.stop();
+    this.batchMs = BATCH_MS;
     return this.inTurn(async () => {
       const { deviceId, marks, clock } = this;
       // Before the write: on a full disk, the purge is what makes room.

@@ -6,13 +6,13 @@ import type { Bucket, Period } from './history';
 import { addBucket, bucketOf } from './summarize';
 
 /** One series' samples in one UTC hour. `at` and `span` reach from the first of them to the last. */
-export interface Rollup extends Bucket {
+interface Rollup extends Bucket {
   /** Whole hours since 1970. */
   hour: number;
   count: number;
 }
 
-export interface SeriesRollup extends Rollup {
+interface SeriesRollup extends Rollup {
   series: number;
 }
 

@@ -9,7 +9,7 @@ export const RAW_MS = 2 * HOUR;
 /** A row holds one series' samples from one batch, and never more than this much time. */
 const LONGEST_RUN_MS = MINUTE;
 
-export interface SeriesPoints {
+interface SeriesPoints {
   series: number;
   points: readonly Point[];
 }

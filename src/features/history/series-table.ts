@@ -3,7 +3,7 @@ import { METRICS, type SeriesId } from '@/metrics/catalogue';
 
 import type { NamedSeries } from './history';
 
-export interface StoredSeries extends NamedSeries {
+interface StoredSeries extends NamedSeries {
   id: number;
 }
 

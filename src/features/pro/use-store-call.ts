@@ -5,7 +5,7 @@ import { SECOND } from '@/metrics/time';
 
 const PATIENCE = 15 * SECOND;
 
-export type Trouble = BillingTrouble | 'slow' | 'nothingToRestore';
+type Trouble = BillingTrouble | 'slow' | 'nothingToRestore';
 
 /**
  * Runs one call to the store at a time. After 15 s the controls are free again, but the call goes on:

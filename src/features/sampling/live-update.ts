@@ -61,7 +61,7 @@ function edit(metrics: MetricId[], change: (live: LiveMetric, metric: MetricId) 
   }));
 }
 
-export interface Trail extends SeriesId {
+interface Trail extends SeriesId {
   label?: string;
   points: readonly Point[];
 }

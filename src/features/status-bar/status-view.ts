@@ -2,11 +2,10 @@ import { useUsage } from '@/features/data-usage/usage-store';
 import { getPreferences } from '@/features/preferences/preferences';
 import { graphCeiling } from '@/features/sampling/live-series';
 import { useLive } from '@/features/sampling/live-store';
-import { formatReading, sourceName } from '@/locales/format';
+import { formatReading, pressureText, sourceName } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
 import { METRICS, type SeriesId } from '@/metrics/catalogue';
 import { KINDS, type GraphType, type Group, type Kind } from '@/metrics/kinds';
-import { pressureBand } from '@/metrics/pressure';
 import { ABSENCES, hasValue, NO_POINTS, type Absence, type Point } from '@/metrics/reading';
 import type { UnitChoices } from '@/metrics/units';
 
@@ -48,7 +47,7 @@ export function labelOf(component: StatusComponent): string {
 export function textOf(component: StatusComponent, units: UnitChoices): string {
   const figure = figureOf(component);
   if (typeof figure === 'string') return i18n.t('common.noValue');
-  if (component.unit === 'pressureBand') return i18n.t(`metrics.pressure.${pressureBand(figure.value)}`);
+  if (component.unit === 'pressureBand') return pressureText(figure.value);
   const amount = formatReading(figure.value, component.unit, units);
   return figure.bound ? i18n.t(`statusBar.${figure.bound}`, { amount }) : amount;
 }

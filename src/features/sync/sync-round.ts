@@ -2,7 +2,7 @@ import type { HistorySync } from './history-sync';
 import { mergeSettings, type LocalSettings } from './settings-sync';
 import { SyncError, type SyncStore } from './sync-store';
 
-export interface Round {
+interface Round {
   store: SyncStore;
   settings: LocalSettings;
   /** Left out while the database is not open. */

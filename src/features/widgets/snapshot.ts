@@ -79,7 +79,7 @@ function tileOf(view: StatusView, values: (number | undefined)[]): Tile {
 function statsOf({ series }: StatusView, summary: Summary | undefined): Figure[] {
   const unit = series ? METRICS[series.metric].unit : 'count';
   return (['min', 'avg', 'max'] as const).map((name) => ({
-    label: i18n.t(`widgets.stats.${name}`),
+    label: i18n.t(`metrics.stats.${name}`),
     text: formatReading(summary?.stats?.[name] ?? 'noValue', unit, getPreferences()),
   }));
 }

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Activity Monitor',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

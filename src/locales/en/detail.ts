@@ -7,7 +7,6 @@ export const detail = {
   locked: '{{name}} comes with Pro',
   lockedNote: 'History is kept meanwhile, so it shows at once.',
   resetZoom: 'Reset zoom',
-  stats: { min: 'Min', avg: 'Avg', max: 'Max' },
   statOf: '{{name}} {{stat}}',
   now: 'Right now',
   recorded: '{{covered}} of {{length}} recorded',

@@ -75,6 +75,7 @@ export const metrics = {
     noDevices: 'No connected devices',
   },
   ranges: { live: 'Live', '1h': '1h', '24h': '24h', '7d': '7d', '30d': '30d' },
+  stats: { min: 'Min', avg: 'Avg', max: 'Max' },
   pressure: { normal: 'Normal', warn: 'Warn', critical: 'Critical' },
   links: {
     wifi: 'Wi-Fi',

@@ -6,7 +6,6 @@ export const widgets = {
   contents: { small: 'One metric', medium: 'Four metrics', large: 'History' },
   heading: '{{size}} · {{contents}}',
   periods: { live: 'Latest samples', '1h': 'Last hour', '24h': 'Last 24 hours' },
-  stats: { min: 'Min', avg: 'Avg', max: 'Max' },
   locked: { label: 'Needs Pro', text: 'Tap to unlock this widget.' },
   unlock: 'Unlock with Pro',
   unlockNamed: 'Unlock with Pro: {{size}} widget',

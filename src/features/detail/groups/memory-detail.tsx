@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { SWATCHES } from '@/constants/theme';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveValue } from '@/features/sampling/live-store';
+import { pressureText } from '@/locales/format';
 import { PRESSURE_BANDS } from '@/metrics/pressure';
+import { hasValue } from '@/metrics/reading';
 
 import { DetailFrame } from '../detail-frame';
 import { GatedSegments } from '../gated-segments';
@@ -12,7 +14,7 @@ import { ReadingRows } from '../reading-rows';
 import { useScope } from '../scope';
 import { useGatedChoice } from '../use-gated-choice';
 import { plotOf } from '../use-recording';
-import { pressureText, shareText } from '../wording';
+import { shareText } from '../wording';
 
 const TABS = ['overview', 'swap', 'pressure'] as const;
 
@@ -38,7 +40,8 @@ export function MemoryDetail() {
   const tab = useGatedChoice('tab', TABS, (value) => `memory:${value}`);
   const { metric, rows } = CONTENT[tab.value];
   const caption = useLiveValue(({ metrics }) => {
-    if (metric === 'pressure') return pressureText(metrics.pressure.reading);
+    const { reading } = metrics.pressure;
+    if (metric === 'pressure') return hasValue(reading) ? pressureText(reading) : undefined;
     return metric === 'ram'
       ? shareText('ramUsed', metrics.ramUsed.reading, metrics.ramTotal.reading, choices)
       : shareText('swap', metrics.swap.reading, metrics.swapTotal.reading, choices);

@@ -7,6 +7,7 @@ import { Segments } from '@/components/ui/segments';
 import { Txt } from '@/components/ui/txt';
 import { useKindLook, useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveValue, useReading } from '@/features/sampling/live-store';
+import { valueText } from '@/locales/format';
 import type { MetricId } from '@/metrics/catalogue';
 import { hasValue } from '@/metrics/reading';
 import { THERMAL_STATES } from '@/metrics/snapshot';
@@ -16,7 +17,6 @@ import { DetailFrame } from '../detail-frame';
 import { HistoryPanel } from '../history-panel';
 import { useScope } from '../scope';
 import { plotOf } from '../use-recording';
-import { valueText } from '../wording';
 
 /** The gauge runs from room temperature to where processors throttle, in °C. */
 const COOLEST = 20;

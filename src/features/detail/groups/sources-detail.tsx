@@ -11,13 +11,12 @@ import { useHistory } from '@/features/history/history';
 import { useUnitChoices } from '@/features/preferences/use-appearance';
 import { useLiveMetric } from '@/features/sampling/live-store';
 import { MetricSparkline } from '@/features/sampling/metric-sparkline';
-import { sourceName } from '@/locales/format';
+import { sourceName, valueText } from '@/locales/format';
 
 import { DetailFrame } from '../detail-frame';
 import { HistoryPanel } from '../history-panel';
 import { useScope } from '../scope';
 import { useLatest } from '../use-latest';
-import { valueText } from '../wording';
 
 type Metric = 'fan' | 'gpu';
 

@@ -3,7 +3,7 @@ import { i18n } from '@/locales/i18n';
 import { isSensorPart, type Part, type Snapshot } from '@/metrics/snapshot';
 
 /** `name` is the source's own word for the value. `isLong` marks a value made of several fields. */
-export interface RawLine {
+interface RawLine {
   name: string;
   value: string;
   isLong: boolean;

@@ -1,4 +1,4 @@
-import { guardedSource } from '@/features/sources/phone/guarded-source';
+import { guardedSource } from '@/features/sources/guarded-source';
 import type { Source } from '@/features/sources/source';
 import { absentSnapshot, type SensorSample } from '@/metrics/snapshot';
 import { MINUTE, SECOND } from '@/metrics/time';

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import type { Source } from '@/features/sources/source';
 import { absentSnapshot, type CHARGE_STATES } from '@/metrics/snapshot';
 
-import { guardedSource } from './guarded-source';
+import { guardedSource } from '../guarded-source';
 import { deviceCounters } from './native';
 import { ANDROID, readReply } from './replies';
 

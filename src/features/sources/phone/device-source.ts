@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Source } from '@/features/sources/source';
 import type { Clock, DiskSpace, Missing, Part, Snapshot } from '@/metrics/snapshot';
 
-import { guardedSource, messageOf } from './guarded-source';
+import { guardedSource, messageOf } from '../guarded-source';
 import { deviceCounters } from './native';
 import { readReply, type IosReply } from './replies';
 
