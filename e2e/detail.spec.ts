@@ -111,3 +111,41 @@ test('a locked link shows a free range, and the one asked for once Pro is bought
   await expect(page.getByTestId('range-30d')).toBeChecked();
   await expect(page.getByTestId('memory-pressure')).toBeChecked();
 });
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, viewport: { width: 390, height: 844 } });
+
+  test('two fingers zoom, then one pans, and one held first scrubs', async ({ page }) => {
+    await presetHistory(page);
+    await page.goto('/metric/processor?range=1h');
+    await expect(page.getByTestId('stat-max')).toHaveText('88%');
+    const { x, y } = (await page.getByTestId('graph').boundingBox())!;
+    const session = await page.context().newCDPSession(page);
+    const touch = (type, ...places: number[]) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: places.map((place, id) => ({ id, x: x + place, y: y + 100 })),
+      });
+    async function slide(fingers: number[], steps: number[], holdMs = 0) {
+      await touch('touchStart', ...fingers);
+      await page.waitForTimeout(holdMs);
+      for (let step = 1; step <= 8; step++) {
+        await touch('touchMove', ...fingers.map((place, finger) => place + step * steps[finger]));
+      }
+      await touch('touchEnd');
+    }
+    const period = async () => (await page.getByTestId('recorded').innerText()).split(' · ')[0];
+
+    await slide([110, 160], [-10, 10]);
+    await expect(page.getByRole('button', { name: 'Reset zoom' })).toBeVisible();
+    await expect.poll(period).toContain('–');
+    const zoomed = await period();
+    await slide([220], [-15]);
+    await expect.poll(period).not.toBe(zoomed);
+    await expect(page.getByTestId('graph-cursor')).toHaveCount(0);
+
+    await slide([60], [15], 600);
+    await expect(page.getByTestId('graph-cursor')).toBeVisible();
+    await expect(page.getByTestId('moment')).toContainText(/^At /);
+  });
+});
