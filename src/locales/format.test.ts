@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { scaleFor } from '@/metrics/units';
 
-import { formatDuration, formatReading } from './format';
+import { formatDuration, formatReading, phrase } from './format';
+import { i18n } from './i18n';
 
 const METRIC = { tempUnit: 'celsius', netUnit: 'bytes' };
 const OTHER = { tempUnit: 'fahrenheit', netUnit: 'bits' };
@@ -41,4 +42,12 @@ it('shows any size in three figures, within 1 %', () => {
 
 it('rounds a duration to one unit', () => {
   expect([200, 45_000, 120_000, 9 * 3_600_000].map(formatDuration)).toEqual(['1 s', '45 s', '2 min', '9 h']);
+});
+
+it('words a phrase as i18next does', () => {
+  const holds = (used, total) => {
+    expect(phrase('dashboard.note.of', { used, total })).toBe(i18n.t('dashboard.note.of', { used, total }));
+  };
+  fc.assert(fc.property(fc.string(), fc.string(), holds));
+  expect(phrase('dashboard.note.free', { amount: '5 GB' })).toBe('5 GB free');
 });

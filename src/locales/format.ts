@@ -1,3 +1,5 @@
+import type { ParseKeys } from 'i18next';
+
 import { METRICS, type MetricId, type Unit } from '@/metrics/catalogue';
 import { pressureBand } from '@/metrics/pressure';
 import { hasValue, type Reading } from '@/metrics/reading';
@@ -26,7 +28,15 @@ const numberFormat = remembered(
 const plainFormat = remembered(
   () => new Intl.NumberFormat([], { maximumFractionDigits: 0, useGrouping: false }),
 );
-export const unitText = remembered((symbol: UnitSymbol): string => i18n.t(`metrics.units.${symbol}`));
+const templateOf = remembered((key: ParseKeys) => String(i18n.t(key, { skipInterpolation: true })));
+
+/** `i18n.t` for text that is made on every tick, at a fraction of the cost. It knows no plurals. */
+export function phrase(key: ParseKeys, values?: Record<string, string>): string {
+  const template = templateOf(key);
+  return values ? i18n.services.interpolator.interpolate(template, values, i18n.language, {}) : template;
+}
+
+export const unitText = (symbol: UnitSymbol): string => phrase(`metrics.units.${symbol}`);
 
 export function formatNumber(value: number, digits = 0): string {
   return numberFormat(digits).format(value);
@@ -35,10 +45,10 @@ export function formatNumber(value: number, digits = 0): string {
 const STATES = { thermalState: THERMAL_STATES, chargeState: CHARGE_STATES, flag: ['off', 'on'] } as const;
 
 export function showReading(reading: Reading, unit: Unit, choices: UnitChoices): Shown {
-  if (!hasValue(reading)) return { number: i18n.t('common.noValue'), unit: '' };
+  if (!hasValue(reading)) return { number: phrase('common.noValue'), unit: '' };
   if (unit === 'thermalState' || unit === 'chargeState' || unit === 'flag') {
     const state = STATES[unit][Math.round(reading)];
-    return { number: i18n.t(state ? `metrics.states.${state}` : 'common.unknown'), unit: '' };
+    return { number: phrase(state ? `metrics.states.${state}` : 'common.unknown'), unit: '' };
   }
   const { factor, offset, digits, symbol } = scaleFor(reading, unit, choices);
   const format = unit === 'rpm' ? plainFormat(unit) : numberFormat(digits);
@@ -55,7 +65,7 @@ export function valueText(metric: MetricId, reading: Reading, choices: UnitChoic
 }
 
 export function pressureText(percent: number): string {
-  return i18n.t(`metrics.pressure.${pressureBand(percent)}`);
+  return phrase(`metrics.pressure.${pressureBand(percent)}`);
 }
 
 const TIME_STYLES = {

@@ -49,20 +49,20 @@ const DEFAULT_MTU = 1500;
 const FRAME_HEADER = 14;
 
 function stepCounter(before: Mark, after: Mark, bits: number, mtu = DEFAULT_MTU): CounterStep {
-  const step = { sinceMs: before.atMs, bytes: 0, mayBeShort: false };
-  if (after.bytes === 0 && before.bytes > 0) return { ...step, outcome: 'silent' };
-
+  const sinceMs = before.atMs;
+  if (after.bytes === 0 && before.bytes > 0)
+    return { outcome: 'silent', sinceMs, bytes: 0, mayBeShort: false };
   const packets = (after.packets ?? NaN) - (before.packets ?? NaN);
   const room = packets * (mtu + FRAME_HEADER);
   let bytes = after.bytes - before.bytes;
   if (bytes < 0) {
     const isWrap = bits === 32 && bytes > -WRAP && room >= bytes + WRAP;
-    if (!isWrap) return { ...step, outcome: 'reset' };
+    if (!isWrap) return { outcome: 'reset', sinceMs, bytes: 0, mayBeShort: false };
     bytes += WRAP;
   }
   return {
-    ...step,
     outcome: 'moved',
+    sinceMs,
     bytes,
     mayBeShort: packets < 0 || (bits === 32 && room >= bytes + WRAP),
   };

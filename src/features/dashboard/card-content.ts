@@ -1,5 +1,5 @@
 import type { LiveMetric } from '@/features/sampling/live-store';
-import { sourceName, valueText } from '@/locales/format';
+import { phrase, sourceName, valueText } from '@/locales/format';
 import { i18n } from '@/locales/i18n';
 import { HEADLINE, type MetricId } from '@/metrics/catalogue';
 import type { Group } from '@/metrics/kinds';
@@ -27,23 +27,23 @@ export function noteOf(group: Group, metrics: Metrics, choices: UnitChoices): st
   const { reading, sources, estimated } = metrics[headline];
   const has = (metric: MetricId) => hasValue(metrics[metric].reading);
   const text = (metric: MetricId) => valueText(metric, metrics[metric].reading, choices);
-  if (reading === 'waiting') return i18n.t('metrics.absence.waiting');
-  if (headline === 'cpuClock') return i18n.t('metrics.names.cpuClock');
-  if (estimated) return i18n.t('common.estimate');
+  if (reading === 'waiting') return phrase('metrics.absence.waiting');
+  if (headline === 'cpuClock') return phrase('metrics.names.cpuClock');
+  if (estimated) return phrase('common.estimate');
 
   switch (group) {
     case 'disk':
-      return i18n.t('dashboard.note.free', { amount: text('diskFree') });
+      return phrase('dashboard.note.free', { amount: text('diskFree') });
     case 'processor':
       if (has('cpuTemp')) return text('cpuTemp');
-      if (has('thermal')) return i18n.t('dashboard.note.thermal', { state: text('thermal') });
-      return has('cpuBusiest') ? i18n.t('dashboard.note.busiest', { percent: text('cpuBusiest') }) : '';
+      if (has('thermal')) return phrase('dashboard.note.thermal', { state: text('thermal') });
+      return has('cpuBusiest') ? phrase('dashboard.note.busiest', { percent: text('cpuBusiest') }) : '';
     case 'memory':
-      return i18n.t('dashboard.note.of', { used: text('ramUsed'), total: text('ramTotal') });
+      return phrase('dashboard.note.of', { used: text('ramUsed'), total: text('ramTotal') });
     case 'network':
-      return i18n.t('dashboard.note.up', { rate: text('netUp') });
+      return phrase('dashboard.note.up', { rate: text('netUp') });
     case 'battery':
-      if (has('batteryHealth')) return i18n.t('dashboard.note.health', { percent: text('batteryHealth') });
+      if (has('batteryHealth')) return phrase('dashboard.note.health', { percent: text('batteryHealth') });
       return has('chargeState') ? text('chargeState') : '';
     case 'fans':
       return i18n.t('dashboard.note.fans', { count: sources.length });
