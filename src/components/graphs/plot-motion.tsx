@@ -24,7 +24,7 @@ function glideFrom(translateX: number, count: number): CSSAnimationKeyframes {
   };
 }
 
-/** CSS animations run without JavaScript, so an open Live graph costs one frame a tick. */
+/** These are CSS animations, whose frames run no JavaScript. */
 export function PlotMotion({ subject, liveView, width, children }: Props) {
   const isStill = useReducedMotion();
   const [glide, setGlide] = useState({ end: liveView?.to, pixels: 0, count: 0 });
