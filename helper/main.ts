@@ -1,10 +1,6 @@
-// First, because it must run before anything else is loaded.
-import { createSweeper, tuneEngine } from './engine';
-
 import { join } from 'node:path';
 
 import { HELPER_VERSION } from '@/metrics/protocol';
-import type { Part } from '@/metrics/snapshot';
 
 import { createLinuxReaders } from './linux/readers';
 import { parseOptions, USAGE } from './options';
@@ -26,19 +22,14 @@ async function main() {
     root || process.platform === 'linux'
       ? createLinuxReaders(root)
       : await (await import('./desktop/desktop')).createDesktopReaders();
-  const sweep = createSweeper();
-  const read = (parts: readonly Part[]) => {
-    sweep();
-    return readParts(readers, parts);
-  };
-  const { url, runningVersion } = await listen(createHelperServer(read, join(__dirname, 'web')), port);
+  const server = createHelperServer((parts) => readParts(readers, parts), join(__dirname, 'web'));
+  const { url, runningVersion } = await listen(server, port);
   console.log(
     runningVersion
       ? `System Activity Monitor ${runningVersion} is already running at ${url}`
       : `System Activity Monitor is running at ${url}\nPress Ctrl+C to stop.`,
   );
   if (opensBrowser) await openBrowser(url);
-  tuneEngine();
 }
 
 main().catch((error: Error) => {

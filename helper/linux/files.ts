@@ -1,4 +1,4 @@
-import { existsSync, openSync, readdirSync, readFileSync, readlinkSync, readSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readdirSync, readlinkSync, readSync } from 'node:fs';
 
 /** /proc and /sys, by absolute path. Whatever cannot be read is undefined or empty. */
 export interface Files {
@@ -20,28 +20,30 @@ function orUndefined<T>(read: () => T): T | undefined {
   }
 }
 
-/** The kernel writes a /proc file anew on each read from its start, so it is opened only once. */
-function createProcReader(): (path: string) => string {
-  const descriptors = new Map<string, number>();
-  let buffer = Buffer.allocUnsafeSlow(16 * 1024);
-  return (path) => {
-    let descriptor = descriptors.get(path);
-    if (descriptor === undefined) descriptors.set(path, (descriptor = openSync(path, 'r')));
-    let length = 0;
-    for (;;) {
-      const count = readSync(descriptor, buffer, length, buffer.length - length, length);
-      if (count === 0) return buffer.toString('latin1', 0, length);
-      length += count;
-      if (length === buffer.length) buffer = Buffer.concat([buffer], length * 2);
-    }
-  };
+let buffer = Buffer.allocUnsafeSlow(16 * 1024);
+
+/** `readFileSync` leaves garbage in V8's old generation on every call, and a day of that grows the heap. */
+function readFromStart(descriptor: number): string {
+  for (let length = 0; ;) {
+    const count = readSync(descriptor, buffer, length, buffer.length - length, length);
+    if (count === 0) return buffer.toString('utf8', 0, length);
+    length += count;
+    if (length === buffer.length) buffer = Buffer.concat([buffer], length * 2);
+  }
 }
 
-/** With a `root`, files are opened on each read: they may be replaced while the helper runs. */
 export function createFiles(root = ''): Files {
-  const readProc = createProcReader();
-  const read = (path: string) =>
-    !root && path.startsWith('/proc/') ? readProc(path) : readFileSync(root + path, 'utf8');
+  const held = new Map<string, number>();
+  function read(path: string): string {
+    const descriptor = held.get(path) ?? openSync(root + path, 'r');
+    // The kernel writes a /proc file anew on each read. Any other may be replaced while the helper runs.
+    if (!root && path.startsWith('/proc/')) held.set(path, descriptor);
+    try {
+      return readFromStart(descriptor);
+    } finally {
+      if (!held.has(path)) closeSync(descriptor);
+    }
+  }
   const text = (path: string) => orUndefined(() => read(path).trim());
   const exists = (path: string) => existsSync(root + path);
   return {

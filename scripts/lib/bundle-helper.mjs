@@ -16,19 +16,6 @@ const keepLazyModulesApart = {
   },
 };
 
-/** Loading these would cost 3 MiB: our WebSocket is plain and uncompressed, and we never introspect D-Bus. */
-const dropUnusedImports = {
-  name: 'unused-imports',
-  setup(bundler) {
-    bundler.onResolve({ filter: /^(https|tls|zlib|fast-xml-\w+)$/ }, ({ path, importer }) =>
-      /node_modules.(ws.lib|@jellybrick)/.test(importer) ? { path, namespace: 'unused' } : undefined,
-    );
-    bundler.onLoad({ filter: /^/, namespace: 'unused' }, () => ({
-      contents: 'module.exports = class Unused { static XMLParser = this; };',
-    }));
-  },
-};
-
 export async function bundleHelper() {
   const { build } = await import('esbuild');
   await build({
@@ -46,7 +33,7 @@ export async function bundleHelper() {
     supported: { 'dynamic-import': false },
     // Optional native add-ons that systeminformation and ws try to load.
     external: ['macos-smc', 'osx-temperature-sensor', 'bufferutil', 'utf-8-validate'],
-    plugins: [keepLazyModulesApart, dropUnusedImports],
+    plugins: [keepLazyModulesApart],
     // `open` is an ES module that asks where it is.
     define: { 'import.meta.url': 'moduleUrl' },
     inject: ['scripts/lib/module-url.mjs'],
