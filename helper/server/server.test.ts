@@ -94,6 +94,15 @@ test('serves the page for any route under a policy that allows no other origin, 
   expect(await call({ method: 'HEAD', path: `/${BUNDLE}` })).toMatchObject({ status: 200, body: '' });
 });
 
+test('sends a visit to localhost to the address that has the history, and still answers a read there', async () => {
+  const headers = { Host: `localhost:${port}` };
+  expect(await call({ path: '/metric/disk?range=1h', headers })).toMatchObject({
+    status: 307,
+    headers: { location: `${url}/metric/disk?range=1h` },
+  });
+  expect((await post({ headers })).status).toBe(200);
+});
+
 test.each(['/../', '/%2e%2e/', '/..%2f', '/a/..\\..\\', '/%00/', '/%zz/'])(
   '%s does not leave the web build',
   async (path) => {

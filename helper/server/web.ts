@@ -2,6 +2,8 @@ import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { extname, join } from 'node:path';
 
+import { HELPER_HOST } from '@/metrics/protocol';
+
 import { Refusal } from './guards';
 
 /** expo-sqlite compiles WebAssembly in a worker, and react-native-web writes its styles inline. */
@@ -66,6 +68,12 @@ function sendFile(descriptor: number, response: ServerResponse) {
 export function serveWeb(folder: string, request: IncomingMessage, response: ServerResponse): void {
   if (request.method !== 'GET' && request.method !== 'HEAD') throw new Refusal(405, 'Use GET.');
   const path = pathOf(request.url!);
+  const host = request.headers.host!.replace('localhost', HELPER_HOST);
+  if (host !== request.headers.host) {
+    // Under another name the page would get storage of its own, and show none of the owner's history.
+    response.writeHead(307, { Location: `http://${host}${request.url}` }).end();
+    return;
+  }
   const file = join(folder, extname(path) ? path : 'index.html');
   const stats = existsSync(file) && statSync(file);
   if (!stats || !stats.isFile()) {
