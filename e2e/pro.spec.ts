@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './support/fixtures';
-import { setStoreAccount } from './support/pro';
 
 const DAY = 24 * 60 * 60 * 1000;
 
@@ -45,8 +44,16 @@ test('acceptance 10: Restore', async ({ page }) => {
 test('acceptance 11: Offline entitlement', async ({ page }) => {
   await page.goto('/pro');
   await buyYearly(page);
+  // The sandbox store's account is a cookie, so this puts the store out of reach.
+  await page.addInitScript(() =>
+    Object.defineProperty(document, 'cookie', {
+      get() {
+        throw new DOMException('Blocked', 'SecurityError');
+      },
+    }),
+  );
+  await page.reload();
   const { verifiedAt } = await cached(page);
-  await setStoreAccount(page, 'unreachable');
 
   await page.clock.setSystemTime(verifiedAt + 3 * DAY);
   await page.goto('/metric/processor');
@@ -56,6 +63,7 @@ test('acceptance 11: Offline entitlement', async ({ page }) => {
   await page.clock.setSystemTime(verifiedAt + 8 * DAY);
   await page.goto('/metric/processor');
   await expectLongRange(page, 'locked');
+  await page.getByTestId('restore').click();
   await expect(page.getByRole('alert')).toContainText('could not be reached');
 });
 

@@ -22,9 +22,5 @@ export function createPlatformStorefront(): Storefront {
     set bought(productType) {
       document.cookie = `${COOKIE}=${productType}; path=/; max-age=${LONGEST_COOKIE_AGE}; samesite=strict`;
     },
-    // The cookie can also put the store out of reach, to try the app offline.
-    get outcome() {
-      return remembered() === 'unreachable' ? 'fail' : 'succeed';
-    },
   });
 }
