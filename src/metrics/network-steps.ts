@@ -1,27 +1,31 @@
-import type { Clock, Link, LinkType, NetworkCounters } from './snapshot';
+import * as v from 'valibot';
+
+import {
+  clockSchema,
+  LINK_TYPES,
+  type Clock,
+  type Link,
+  type LinkType,
+  type NetworkCounters,
+} from './snapshot';
 
 /** The last time that a counter spoke. `atMs` is on the clock that runs from boot. */
-interface Mark {
-  bytes: number;
-  packets?: number;
-  atMs: number;
-}
+const mark = v.strictObject({ bytes: v.number(), packets: v.optional(v.number()), atMs: v.number() });
+type Mark = v.InferOutput<typeof mark>;
 
-interface LinkMarks {
-  id: string;
-  instance?: string;
-  type: LinkType;
-  counted: boolean;
-  present: boolean;
-  rx: Mark;
-  tx: Mark;
-}
+const linkMarks = v.strictObject({
+  id: v.string(),
+  instance: v.optional(v.string()),
+  type: v.picklist(LINK_TYPES),
+  counted: v.boolean(),
+  present: v.boolean(),
+  rx: mark,
+  tx: mark,
+});
 
 /** All that is needed of earlier readings. Plain JSON, so that it can be stored. */
-export interface NetworkBaseline {
-  clock: Clock;
-  links: LinkMarks[];
-}
+export const baselineSchema = v.strictObject({ clock: clockSchema, links: v.array(linkMarks) });
+export type NetworkBaseline = v.InferOutput<typeof baselineSchema>;
 
 export interface CounterStep {
   /**
@@ -77,7 +81,7 @@ export function stepNetwork(
   const rebooted = previous !== undefined && previous.clock.bootId !== clock.bootId;
   const known = new Map(rebooted ? [] : previous?.links.map((marks) => [marks.id, marks]));
   const zero: Mark = { bytes: 0, packets: 0, atMs: rebooted ? 0 : (previous?.clock.elapsedMs ?? 0) };
-  const kept: LinkMarks[] = [];
+  const kept: NetworkBaseline['links'] = [];
   const lostLinks: LinkType[] = [];
 
   const links = interfaces.map((link) => {

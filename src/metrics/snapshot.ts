@@ -5,7 +5,7 @@ import { ABSENCES, type Absence } from './reading';
 /** Parts that come back as a list of ready values in `samples`. */
 export const SENSOR_PARTS = ['cpuTemp', 'fan', 'gpu', 'btBattery'] as const;
 /** Parts that come back as raw counters and sizes, each under its own name. */
-export const RAW_PARTS = ['cpu', 'thermal', 'memory', 'diskSpace', 'diskIO', 'network', 'battery'] as const;
+const RAW_PARTS = ['cpu', 'thermal', 'memory', 'diskSpace', 'diskIO', 'network', 'battery'] as const;
 export const PARTS = [...RAW_PARTS, ...SENSOR_PARTS] as const;
 export type SensorPart = (typeof SENSOR_PARTS)[number];
 export type RawPart = (typeof RAW_PARTS)[number];
@@ -22,12 +22,12 @@ const name = v.pipe(v.string(), v.maxLength(256));
 const bits = v.picklist([32, 64]);
 
 /** `elapsedMs` runs from boot and includes sleep. `bootId` changes with a reboot and with nothing else. */
-const clock = v.object({ bootId: name, elapsedMs: count });
+export const clockSchema = v.object({ bootId: name, elapsedMs: count });
 
 /** One counter for each state that the OS tracks, in a fixed order. No tick is in two counters. */
 const ticks = { busy: v.array(count), idle: v.array(count) };
 
-const cpu = v.variant('method', [
+export const cpuSchema = v.variant('method', [
   v.object({
     method: v.literal('ticks'),
     bits,
@@ -72,7 +72,11 @@ const link = v.object({
   txPackets: v.optional(count),
   mtu: v.optional(count),
 });
-const network = v.object({ bits, estimated: v.optional(v.boolean()), interfaces: v.array(link) });
+export const networkSchema = v.object({
+  bits,
+  estimated: v.optional(v.boolean()),
+  interfaces: v.array(link),
+});
 
 /** The machine's own supply as a whole. The two capacities share one unit: mAh or mWh. */
 const battery = v.object({
@@ -97,14 +101,14 @@ const sample = v.object({
 const missing = v.object({ reason: v.picklist(ABSENCES), detail: v.optional(v.string()) });
 
 export const snapshotSchema = v.object({
-  clock: v.optional(clock),
+  clock: v.optional(clockSchema),
   samples: v.array(sample),
-  cpu: v.optional(cpu),
+  cpu: v.optional(cpuSchema),
   thermal: v.optional(v.picklist(THERMAL_STATES)),
   memory: v.optional(memory),
   diskSpace: v.optional(diskSpace),
   diskIO: v.optional(diskIO),
-  network: v.optional(network),
+  network: v.optional(networkSchema),
   battery: v.optional(battery),
   /** A part that was asked for, is absent and is not listed here counts as unavailable. */
   missing: v.optional(v.record(v.picklist(PARTS), missing)),
@@ -112,13 +116,13 @@ export const snapshotSchema = v.object({
 
 /** What every source returns on every platform. Counters come with a `clock`. */
 export type Snapshot = v.InferOutput<typeof snapshotSchema>;
-export type Clock = v.InferOutput<typeof clock>;
-export type CpuCounters = v.InferOutput<typeof cpu>;
+export type Clock = v.InferOutput<typeof clockSchema>;
+export type CpuCounters = v.InferOutput<typeof cpuSchema>;
 export type MemorySizes = v.InferOutput<typeof memory>;
 export type DiskSpace = v.InferOutput<typeof diskSpace>;
 export type DiskCounters = v.InferOutput<typeof diskIO>;
 export type Link = v.InferOutput<typeof link>;
-export type NetworkCounters = v.InferOutput<typeof network>;
+export type NetworkCounters = v.InferOutput<typeof networkSchema>;
 export type BatteryState = v.InferOutput<typeof battery>;
 export type SensorSample = v.InferOutput<typeof sample>;
 export type Missing = v.InferOutput<typeof missing>;

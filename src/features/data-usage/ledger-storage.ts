@@ -1,22 +1,31 @@
+import * as v from 'valibot';
+
 import type { Database, Sql } from '@/features/database/database';
 import { DAY } from '@/metrics/time';
 
 import { CONNECTIONS } from './buckets';
 import { dayOf, monthOf } from './calendar';
-import { HOURS_KEPT_MS, Ledger, MONTHS_KEPT, PERIODS, type LedgerState, type Period } from './ledger';
+import { HOURS_KEPT_MS, Ledger, MONTHS_KEPT, PERIODS, type Period } from './ledger';
+import { ledgerStateSchema } from './ledger-state';
 
-type Row = { period: Period } & Record<
-  'start' | 'observed_ms' | 'flags' | `${(typeof CONNECTIONS)[number]}_${'down' | 'up'}`,
-  number
->;
+const NUMBER_COLUMNS = [
+  ...(['start', 'observed_ms', 'flags'] as const),
+  ...CONNECTIONS.flatMap((connection) => [`${connection}_down`, `${connection}_up`] as const),
+];
+const bucketRows = v.array(
+  v.object({ period: v.picklist(PERIODS), ...v.entriesFromList(NUMBER_COLUMNS, v.number()) }),
+);
+const stateRows = v.array(
+  v.object({ revision: v.number(), state: v.pipe(v.string(), v.parseJson(), ledgerStateSchema) }),
+);
 
 /** Ten values a row, within the 999 that every SQLite allows a statement. */
 const ROWS_A_STATEMENT = 99;
 
 export async function readLedger(sql: Sql): Promise<Ledger> {
-  const [stored] = await sql.all<{ revision: number; state: string }>('SELECT * FROM usage_state');
-  const ledger = new Ledger(stored && (JSON.parse(stored.state) as LedgerState), stored?.revision);
-  for (const row of await sql.all<Row>('SELECT * FROM usage_buckets')) {
+  const [stored] = v.parse(stateRows, await sql.all('SELECT * FROM usage_state'));
+  const ledger = new Ledger(stored?.state, stored?.revision);
+  for (const row of v.parse(bucketRows, await sql.all('SELECT * FROM usage_buckets'))) {
     ledger[row.period].set(row.start, {
       wifi: { down: row.wifi_down, up: row.wifi_up },
       cellular: { down: row.cellular_down, up: row.cellular_up },

@@ -1,4 +1,3 @@
-import type { NetworkBaseline } from '@/metrics/network-steps';
 import { DAY, HOUR } from '@/metrics/time';
 
 import {
@@ -13,6 +12,7 @@ import {
   type Coverage,
 } from './buckets';
 import { dayOf, dayStart, hourStart } from './calendar';
+import type { LedgerState } from './ledger-state';
 
 export const MONTHS_KEPT = 13;
 export const HOURS_KEPT_MS = 48 * HOUR;
@@ -21,32 +21,6 @@ const LONGEST_STRETCH_MS = MONTHS_KEPT * 31 * DAY;
 
 export const PERIODS = ['days', 'hours'] as const;
 export type Period = (typeof PERIODS)[number];
-
-/** What the carrier said that a cycle's usage was at one moment. */
-export interface CarrierFigure {
-  bytes: number;
-  at: number;
-  day: number;
-  cycleStart: number;
-  coverage: Coverage;
-  /** What had been counted of `day` by then. */
-  countedBytes: number;
-  /** Bytes may have been missed since. */
-  short: boolean;
-}
-
-/** Stored as JSON. Times are on the wall clock, except those that end in `Ms`. */
-export interface LedgerState {
-  since?: number;
-  deletedAt?: number;
-  lastAt?: number;
-  baseline?: NetworkBaseline;
-  /** The last stretch that the app did not watch, on the clock that runs from boot. */
-  gap?: { fromMs: number; toMs: number };
-  /** How long the wall clock has kept step with the one that no one can set. */
-  steadyMs: number;
-  figure?: CarrierFigure;
-}
 
 interface Stretch {
   from: number;

@@ -1,17 +1,15 @@
 import * as v from 'valibot';
 
 import { createParking } from '@/features/preferences/parking';
-import { snapshotSchema } from '@/metrics/snapshot';
+import { clockSchema, networkSchema } from '@/metrics/snapshot';
 
 import { countReading } from './count-reading';
 import type { Ledger } from './ledger';
 
-const { clock, network } = snapshotSchema.entries;
-
 /** The last reading before the app left. After a reboot, the counters no longer hold its bytes. */
 export const parkedReading = createParking(
   'usage/parked',
-  v.object({ at: v.number(), clock: clock.wrapped, network: network.wrapped }),
+  v.object({ at: v.number(), clock: clockSchema, network: networkSchema }),
 );
 
 /** Counts the parked reading, if the ledger was last saved before it. */

@@ -3,7 +3,8 @@ import { DAY } from '@/metrics/time';
 
 import { bucketsOf, totalsOf } from './buckets';
 import { cycleOf, dayOf, dayStart } from './calendar';
-import type { CarrierFigure, Ledger } from './ledger';
+import type { Ledger } from './ledger';
+import type { CarrierFigure } from './ledger-state';
 
 /** The share of the allowance from which the owner is warned. */
 export const WARNING_PERCENT = 80;

@@ -1,10 +1,11 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { isValiError } from 'valibot';
 
 import { readRecord, writeRecord } from '@/features/preferences/stored-record';
 
 import type { Database, Sql, SqlValue } from './database';
-import { createTables, FORMAT } from './schema';
+import { createTables, FORMAT, isSound } from './schema';
 import { serialDatabase } from './serial-database';
 import { useStorageTrouble, type SetAsideReason } from './storage-trouble';
 
@@ -23,9 +24,12 @@ const SETTINGS = `PRAGMA page_size = 4096; PRAGMA cache_size = -12000; PRAGMA te
 /** A browser has no shared memory for the write-ahead log, which then needs the file to itself. */
 const LOCKING = Platform.OS === 'web' ? 'PRAGMA locking_mode = EXCLUSIVE' : 'PRAGMA busy_timeout = 5000';
 
-/** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB, and for a table that has gone. */
+/** A row of the wrong shape, or SQLite's words for a corrupt file and for a table that has gone. */
 const isDamage = (error: unknown) =>
-  /image is malformed|malformed database|not a database|no such table/.test(String(error));
+  isValiError(error) ||
+  /image is malformed|malformed database|not a database|unsupported file format|no such table/.test(
+    String(error),
+  );
 
 async function fileNumber(): Promise<number> {
   const value = (await readRecord(FILE_NUMBER_KEY))?.value;
@@ -62,6 +66,10 @@ function connect(file: SQLiteDatabase, onError: (error: unknown) => void): OpenD
   const database = serialDatabase(connection);
   return {
     ...database,
+    transaction: (work) =>
+      database
+        .transaction(work)
+        .catch((error) => (isValiError(error) ? report(error) : Promise.reject(error))),
     async close() {
       // Waits for the calls ahead of it.
       await database.run('SELECT 1').catch(() => {});
@@ -78,6 +86,7 @@ async function prepare(database: Database): Promise<SetAsideReason | undefined> 
     if (stored!.user_version > FORMAT) return 'newer';
     await database.run(SETTINGS);
     if (stored!.user_version < FORMAT) await createTables(database);
+    else if (!(await isSound(database))) return 'damaged';
   } catch (error) {
     if (isDamage(error)) return 'damaged';
     throw error;

@@ -22,9 +22,20 @@ const HISTORY_TABLES = [
     PRIMARY KEY (at, measure)) WITHOUT ROWID`,
 ];
 
+const TABLES = [...HISTORY_TABLES, ...USAGE_TABLES];
+
 export function createTables(database: Database): Promise<void> {
   return database.transaction(async (sql) => {
-    for (const table of [...HISTORY_TABLES, ...USAGE_TABLES]) await sql.run(table);
+    for (const table of TABLES) await sql.run(table);
     await sql.run(`PRAGMA user_version = ${FORMAT}`);
   });
+}
+
+/** Looks for the damage that raises no error: in a table's definition, or in the index that finds a series. */
+export async function isSound(database: Database): Promise<boolean> {
+  const squeeze = (text: unknown) => String(text).replace(/\s+/g, ' ');
+  const stored = await database.all<{ sql: unknown }>('SELECT sql FROM sqlite_schema');
+  const definitions = stored.map(({ sql }) => squeeze(sql));
+  const [series] = await database.all<{ integrity_check: string }>('PRAGMA integrity_check(series)');
+  return series?.integrity_check === 'ok' && TABLES.every((table) => definitions.includes(squeeze(table)));
 }

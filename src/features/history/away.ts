@@ -1,18 +1,22 @@
+import * as v from 'valibot';
+
 import type { Sql } from '@/features/database/database';
 import { cpuLoad } from '@/metrics/cpu-load';
 import type { Kind } from '@/metrics/kinds';
-import { stepNetwork, type NetworkBaseline } from '@/metrics/network-steps';
+import { baselineSchema, stepNetwork } from '@/metrics/network-steps';
 import type { Point } from '@/metrics/reading';
-import type { Clock, CpuCounters, Snapshot } from '@/metrics/snapshot';
+import { clockSchema, cpuSchema, type Clock, type Snapshot } from '@/metrics/snapshot';
 import { MINUTE } from '@/metrics/time';
 
 import type { Away, Period } from './history';
 
 /** The counters as last seen: the near end of the next gap. */
-export interface CounterMarks {
-  cpuPercent?: { clock: Clock; cores: number; counters: CpuCounters };
-  bytesMoved?: NetworkBaseline;
-}
+export const marksSchema = v.object({
+  cpuPercent: v.optional(v.object({ clock: clockSchema, cores: v.number(), counters: cpuSchema })),
+  bytesMoved: v.optional(baselineSchema),
+});
+export type CounterMarks = v.InferOutput<typeof marksSchema>;
+
 export type Measure = keyof CounterMarks;
 
 /** One measure of one gap. */

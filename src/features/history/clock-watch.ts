@@ -1,13 +1,16 @@
-import type { Clock } from '@/metrics/snapshot';
+import * as v from 'valibot';
+
+import { clockSchema, type Clock } from '@/metrics/snapshot';
 import { DAY, MINUTE } from '@/metrics/time';
 
 /** The wall clock and the one that runs from boot, when last seen together. */
-export interface ClockWatch {
-  at: number;
-  clock: Clock;
+export const clockWatchSchema = v.object({
+  at: v.number(),
+  clock: clockSchema,
   /** Set while the wall clock is in doubt: when it jumped, by its new time, and how long the doubt has left. */
-  doubt?: { since: number; leftMs: number };
-}
+  doubt: v.optional(v.object({ since: v.number(), leftMs: v.number() })),
+});
+export type ClockWatch = v.InferOutput<typeof clockWatchSchema>;
 
 const MOST_DRIFT_MS = 5 * MINUTE;
 /** Nothing measures the time that a device was off. Longer than this may be a wrong date. */

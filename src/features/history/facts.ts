@@ -1,22 +1,27 @@
+import * as v from 'valibot';
+
 import type { Sql } from '@/features/database/database';
-import type { Kind } from '@/metrics/kinds';
+import { KIND_IDS } from '@/metrics/kinds';
 
-import type { CounterMarks } from './away';
-import type { ClockWatch } from './clock-watch';
+import { marksSchema } from './away';
+import { clockWatchSchema } from './clock-watch';
 
-export type ErasedBefore = Partial<Record<Kind, number>>;
+const fact = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.optional(v.pipe(v.string(), v.parseJson(), schema));
 
 /** What history must remember besides readings. */
-export interface Facts {
-  deviceId?: string;
-  erasedBefore?: ErasedBefore;
-  marks?: CounterMarks;
-  clock?: ClockWatch;
-}
+const factsSchema = v.object({
+  deviceId: fact(v.string()),
+  erasedBefore: fact(v.record(v.picklist(KIND_IDS), v.number())),
+  marks: fact(marksSchema),
+  clock: fact(clockWatchSchema),
+});
+export type Facts = v.InferOutput<typeof factsSchema>;
+export type ErasedBefore = NonNullable<Facts['erasedBefore']>;
 
 export async function readFacts(sql: Sql): Promise<Facts> {
-  const rows = await sql.all<{ name: string; json: string }>('SELECT * FROM facts WHERE json_valid(json)');
-  return Object.fromEntries(rows.map(({ name, json }) => [name, JSON.parse(json)]));
+  const rows = await sql.all<{ name: string; json: string }>('SELECT * FROM facts');
+  return v.parse(factsSchema, Object.fromEntries(rows.map(({ name, json }) => [name, json])));
 }
 
 export function writeFacts(sql: Sql, facts: Facts): Promise<void> {

@@ -62,7 +62,7 @@ export class HistoryStore implements History {
     return new HistoryStore(
       database,
       options,
-      await readFacts(database),
+      await database.transaction(readFacts),
       await lastRunAt(database, Date.now()),
     );
   }
@@ -71,7 +71,8 @@ export class HistoryStore implements History {
     private readonly database: Database,
     private readonly options: Options,
     facts: Facts,
-    private readonly recordedUntil: number,
+    /** The last sample of the launch or tab before this one. */
+    private recordedUntil: number,
   ) {
     this.deviceId = facts.deviceId ?? randomId();
     this.erasedBefore = facts.erasedBefore ?? {};
@@ -94,17 +95,25 @@ export class HistoryStore implements History {
 
   /** Takes what an earlier launch gave as `unwritten`, except what it did write or what has been erased since. */
   recover(samples: readonly Sample[]): void {
+    const writtenUntil = this.recordedUntil;
     for (const sample of samples) {
-      const erasedAt = this.erasedBefore[METRICS[sample.metric].kind] ?? 0;
-      if (sample.at <= Math.max(this.recordedUntil, erasedAt) || sample.at > Date.now()) continue;
+      const erasedAt = this.erasedAt(sample);
+      if (sample.at <= Math.max(writtenUntil, erasedAt) || sample.at > Date.now()) continue;
       this.pending.add(sample, erasedAt);
+      this.recordedUntil = Math.max(this.recordedUntil, sample.at);
       this.hasNews = true;
     }
   }
 
+  erasedAt({ metric }: SeriesId): number {
+    return this.erasedBefore[METRICS[metric].kind] ?? 0;
+  }
+
   record({ at, snapshot, samples }: Tick): void {
     if (samples.length === 0 && !snapshot.clock) return;
-    for (const sample of samples) this.pending.add(sample, this.erasedBefore[METRICS[sample.metric].kind]);
+    // Reaching further back would count time twice, or make other devices take the sample's hour for erased.
+    for (const sample of samples)
+      this.pending.add(sample, Math.max(this.recordedUntil, this.erasedAt(sample)));
     this.aways.push(...advanceMarks(this.marks, snapshot, at));
 
     this.ticksUntilOwnClock = snapshot.clock ? Infinity : this.ticksUntilOwnClock - 1;

@@ -16,10 +16,10 @@ export class PendingSamples {
     return [...this.byKey.values()];
   }
 
-  /** A sample never reaches back past `erasedAt`, or other devices would take its hour for erased. */
-  add(sample: Sample, erasedAt = 0): void {
+  /** The sample's span is cut short at `earliest`. */
+  add(sample: Sample, earliest: number): void {
     const { at, label } = sample;
-    const span = at > erasedAt ? Math.min(sample.span, at - erasedAt) : sample.span;
+    const span = at > earliest ? Math.min(sample.span, at - earliest) : sample.span;
     const key = keyOf(sample);
     let track = this.byKey.get(key);
     if (!track) this.byKey.set(key, (track = { ...nameOf(sample), points: [] }));

@@ -101,7 +101,7 @@ export function createRollupExchange(store: HistoryStore): RollupExchange {
         const days = exported.flatMap((entry) => {
           const { success, output } = v.safeParse(seriesSchema, entry);
           if (!success) return [];
-          const erasedAt = store.erasedBefore[METRICS[output.metric].kind] ?? 0;
+          const erasedAt = store.erasedAt(output);
           const rollups = output.rollups.filter(
             ({ hour, at, span }) => hour >= oldestHour && at - span >= erasedAt,
           );

@@ -15,6 +15,9 @@ export const openDatabaseAsync = jest.fn(async (name: string) => {
       },
       finalizeAsync: async () => {},
     }),
-    closeAsync: async () => void files.set(name, sqlite.bytes()),
+    async closeAsync() {
+      files.set(name, sqlite.bytes());
+      sqlite.close();
+    },
   };
 });

@@ -15,6 +15,7 @@ export async function memorySqlite(bytes?: Uint8Array) {
       );
     },
     bytes: (): Uint8Array => sqlite.export(),
+    close: () => sqlite.close(),
   };
 }
 
