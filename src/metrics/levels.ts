@@ -36,7 +36,7 @@ export function diskSpaceValues({ total, used, free }: DiskSpace): Values {
     return { diskUsed: 'noValue', diskFree: 'noValue', diskTotal: 'noValue', diskPercent: 'noValue' };
   }
   // As `df` has it: the share of the space that the owner can fill.
-  const diskPercent = plausible('diskPercent', (used / (used + free)) * 100);
+  const diskPercent = (used / (used + free)) * 100;
   return { diskUsed: used, diskFree: free, diskTotal: total, diskPercent };
 }
 
@@ -47,12 +47,10 @@ export function batteryValues(battery: BatteryState): Values {
   const { level = NaN, state, fullCapacity, designCapacity, cycles, lowPower } = battery;
   const hasCapacities = fullCapacity !== undefined && designCapacity !== undefined;
   return {
-    battery: plausible('battery', level > 100 && level <= HIGHEST_FULL_LEVEL ? 100 : Math.round(level)),
+    battery: level > 100 && level <= HIGHEST_FULL_LEVEL ? 100 : Math.round(level),
     chargeState: state ? CHARGE_STATES.indexOf(state) : 'noValue',
-    batteryHealth: hasCapacities
-      ? plausible('batteryHealth', (fullCapacity / designCapacity) * 100)
-      : undefined,
-    batteryCycles: cycles === undefined ? undefined : plausible('batteryCycles', cycles),
+    batteryHealth: hasCapacities ? (fullCapacity / designCapacity) * 100 : undefined,
+    batteryCycles: cycles,
     lowPower: lowPower === undefined ? undefined : Number(lowPower),
   };
 }

@@ -12,7 +12,7 @@ import {
   type Part,
   type Snapshot,
 } from './snapshot';
-import type { Values } from './values';
+import { dropImplausible, type Values } from './values';
 
 /** The counters that the next reading of a part is compared with. */
 export interface Baseline {
@@ -47,8 +47,7 @@ function measureCounters(part: Part, snapshot: Snapshot, clock: Clock, earlier?:
   }
 }
 
-/** Turns one part of a snapshot, and the baseline from the reading before it, into values. */
-export function measure(part: Part, snapshot: Snapshot, previous?: Baseline): Measurement | Absence {
+function measurePart(part: Part, snapshot: Snapshot, previous?: Baseline): Measurement | Absence {
   const { clock, memory, diskSpace, battery, thermal } = snapshot;
   if (isSensorPart(part)) {
     const samples = snapshot.samples.filter((sample) => sample.kind === part);
@@ -59,4 +58,11 @@ export function measure(part: Part, snapshot: Snapshot, previous?: Baseline): Me
   if (part === 'battery' && battery) return { values: batteryValues(battery) };
   if (part === 'thermal' && thermal) return { values: { thermal: THERMAL_STATES.indexOf(thermal) } };
   return (clock && measureCounters(part, snapshot, clock, previous)) ?? absenceOf(snapshot, part);
+}
+
+/** Turns one part of a snapshot, and the baseline from the reading before it, into values. */
+export function measure(part: Part, snapshot: Snapshot, previous?: Baseline): Measurement | Absence {
+  const result = measurePart(part, snapshot, previous);
+  if (typeof result !== 'string') dropImplausible(result.values);
+  return result;
 }

@@ -16,3 +16,10 @@ export function plausible(metric: MetricId, value: number | null | undefined): R
   const [low, high] = METRICS[metric].bounds;
   return typeof value === 'number' && value >= low && value <= high ? value : 'noValue';
 }
+
+export function dropImplausible(values: Values): void {
+  for (const metric of Object.keys(values) as MetricId[]) {
+    const value = values[metric];
+    if (typeof value === 'number') values[metric] = plausible(metric, value);
+  }
+}
