@@ -2,7 +2,7 @@ import { METRICS, type MetricId, type SeriesId } from '@/metrics/catalogue';
 import { measure, type Baseline, type Measurement } from '@/metrics/measure';
 import { hasValue, type Absence, type Point } from '@/metrics/reading';
 import type { Part, Snapshot } from '@/metrics/snapshot';
-import { SECOND } from '@/metrics/time';
+import { MINUTE, SECOND } from '@/metrics/time';
 
 import { chosenInterval, type Job } from './jobs';
 import { useLive, type LiveMetric } from './live-store';
@@ -41,8 +41,8 @@ export function publish(jobs: readonly Job[], snapshot: Snapshot, at: number): S
   for (const job of jobs) {
     const interval = chosenInterval(job);
     const elapsed = timeSinceLast(job, snapshot, at);
-    // A source that answers from a cache can repeat its counters.
-    if (job.baseline && elapsed <= 0) continue;
+    // A source that answers from a cache can repeat its counters. A clock that fell further has restarted.
+    if (job.baseline && elapsed <= 0 && elapsed > -MINUTE) continue;
     const isUnbroken =
       elapsed > 0 && elapsed <= Math.max(interval, job.last?.interval ?? 0) * 1.5 + LATENESS_MS;
     const baseline = isUnbroken ? job.baseline : undefined;

@@ -12,7 +12,6 @@ const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 /** A machine at 25 % load that receives 1 kB a second. */
 function fakeSource(parts, delayMs = 30) {
   const source = {
-    id: 'device',
     parts,
     asked: [],
     inFlight: 0,
@@ -132,6 +131,28 @@ it('shows a source that throws as not available', async () => {
   start(fakeSource(['memory'])).failure = new Error('denied');
   await pass(1);
   expect(live('ram').reading).toBe('unavailable');
+});
+
+it('goes on when a listener throws', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const later = jest.fn();
+  start(fakeSource(['memory']));
+  sampler.onTick(() => {
+    throw new Error('broken');
+  });
+  sampler.onTick(later);
+  await pass(2.5);
+  expect(later).toHaveBeenCalledTimes(3);
+  warn.mockRestore();
+});
+
+it('measures afresh when uptime starts again under the same boot id', async () => {
+  const source = start(fakeSource(['cpu']));
+  source.sleptMs = 3_600_000;
+  await pass(1.5);
+  source.sleptMs = 0;
+  await pass(3);
+  expect(live('cpu').points.map(({ value }) => value)).toEqual([25, 25, 25]);
 });
 
 it('puts restored points before live ones, and clears both', async () => {

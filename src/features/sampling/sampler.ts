@@ -56,6 +56,7 @@ export class Sampler {
     clearTimeout(this.timer);
   }
 
+  /** A listener that throws stops neither the sampling nor the other listeners. */
   onTick(listener: (tick: Tick) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -127,7 +128,13 @@ export class Sampler {
     jobs = jobs.filter(isEnabled);
     const at = Date.now();
     const tick = { at, snapshot, samples: publish(jobs, snapshot, at) };
-    for (const listener of this.listeners) listener(tick);
+    for (const listener of this.listeners) {
+      try {
+        listener(tick);
+      } catch (error) {
+        console.warn(error);
+      }
+    }
     return jobs;
   }
 }
