@@ -9,19 +9,56 @@ const BYTES_A_ROUND = 1_000_000;
 /** A transaction is cut at each of these in turn. */
 const CUTS = ['INTO runs', 'INTO rollups', 'INTO facts', 'INTO usage_buckets', 'COMMIT'];
 
+/** Opens the app in a browser whose profile outlasts it. */
+async function open({ url }) {
+  const context = await chromium.launchPersistentContext(test.info().outputPath('profile'), launchOptions);
+  await watchDatabase(context);
+  const page = context.pages()[0];
+  // The smallest screen starts soonest, and records like any other.
+  await page.goto(`${url}/privacy`, { waitUntil: 'commit' });
+  return { context, page };
+}
+
+/** Kills the browser as it sends a statement that holds `cut`, and gives the time of that. */
+async function killAt(page, cut, provoke = async () => {}) {
+  const session = await page.context().browser().newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const reached = page.waitForEvent('console', (message) => message.text().startsWith('cut '));
+  await page.evaluate((cut) => {
+    window.onStatement = (statement) => {
+      if (!statement.includes(cut)) return;
+      console.log(`cut ${Date.now()}`);
+      // The worker goes on with this statement, and is never sent the next.
+      for (;;);
+    };
+  }, cut);
+  provoke().catch(() => {});
+  const cutAt = Number((await reached).text().slice('cut '.length));
+  const closed = page.context().waitForEvent('close');
+  // Playwright gives each browser a process group of its own.
+  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  await closed;
+  return cutAt;
+}
+
+test('a browser killed with a whole batch unwritten loses at most 10 samples of 1 s', async ({ helper }) => {
+  const { page } = await open(helper);
+  const lastSample = async (tab) =>
+    (await (await copyDatabase(tab)).all('SELECT max(at) AS at FROM runs'))[0].at;
+  await expect.poll(() => lastSample(page)).not.toBeNull();
+  const cutAt = await killAt(page, 'INTO runs');
+
+  const next = await open(helper);
+  const lostMs = cutAt - (await lastSample(next.page));
+  await next.context.close();
+  expect(Math.floor(lostMs / 1000)).toBeLessThanOrEqual(10);
+});
+
 test('a browser killed mid-write 20 times loses nothing that was saved, and doubles nothing', async ({
   helper,
   machine,
-}, info) => {
+}) => {
   test.setTimeout(400_000);
-  async function open() {
-    const context = await chromium.launchPersistentContext(info.outputPath('profile'), launchOptions);
-    await watchDatabase(context);
-    const page = context.pages()[0];
-    // The smallest screen starts soonest, and records like any other.
-    await page.goto(`${helper.url}/privacy`, { waitUntil: 'commit' });
-    return { context, page };
-  }
   const memorySamples = async (database) =>
     (
       await database.all(
@@ -38,7 +75,7 @@ test('a browser killed mid-write 20 times loses nothing that was saved, and doub
 
   let savedSamples = 0;
   for (let round = 1; round <= KILLS; round++) {
-    const { context, page } = await open();
+    const { page } = await open(helper);
     expect(await memorySamples(await copyDatabase(page))).toBeGreaterThanOrEqual(savedSamples);
     const before = savedSamples;
     await saveUntil(page, async (database) => {
@@ -46,36 +83,16 @@ test('a browser killed mid-write 20 times loses nothing that was saved, and doub
       return savedSamples > before && (await database.all('SELECT * FROM usage_state')).length > 0;
     });
 
-    const session = await context.browser().newBrowserCDPSession();
-    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    const browserId = processInfo.find(({ type }) => type === 'browser').id;
     machine.setInterface('eth0', { rxBytes: (round + 1) * BYTES_A_ROUND, txBytes: BYTES_A_ROUND });
-    const reached = page.waitForEvent('console', (message) => message.text() === 'cut');
-    await page.evaluate(
-      (cut) => {
-        window.onStatement = (statement) => {
-          if (!statement.includes(cut)) return;
-          console.log('cut');
-          // The worker goes on with this statement, and is never sent the next.
-          for (;;);
-        };
-      },
-      CUTS[round % CUTS.length],
-    );
-    void (async () => {
+    await killAt(page, CUTS[round % CUTS.length], async () => {
       for (let hidden = false; ; hidden = !hidden) {
         await setHidden(page, hidden);
         await page.waitForTimeout(100);
       }
-    })().catch(() => {});
-    await reached;
-    const closed = context.waitForEvent('close');
-    // Playwright gives each browser a process group of its own.
-    process.kill(-browserId, 'SIGKILL');
-    await closed;
+    });
   }
 
-  const { context, page } = await open();
+  const { context, page } = await open(helper);
   const moved = "SELECT total(wired_down) AS n FROM usage_buckets WHERE period = 'days'";
   await saveUntil(page, async (database) => (await database.all(moved))[0].n >= KILLS * BYTES_A_ROUND);
   const database = await copyDatabase(page);

@@ -57,7 +57,8 @@ async function isAnotherAsking(): Promise<boolean> {
 async function own({ onOwn, onYield }: Claimant): Promise<never> {
   role = 'owner';
   for (let waited = 0; waited < PATIENCE_MS && (await areFilesBusy()); waited += 50) await wait(50);
-  void navigator.storage.persist?.();
+  // A browser with no file storage has none of this. Opening the database then fails, and says so.
+  void navigator.storage?.persist?.();
   onOwn(hasWaited);
   await new Promise((resolve) => (channel.onmessage = resolve));
   await onYield();
