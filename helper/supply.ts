@@ -2,7 +2,7 @@ import type { BatteryState, Missing } from '@/metrics/snapshot';
 
 import { UNAVAILABLE } from './readers';
 
-export interface Capacity {
+interface Capacity {
   full?: number;
   design?: number;
 }

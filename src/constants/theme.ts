@@ -91,7 +91,7 @@ export function tonesOf(color: string, scheme: ColorScheme): Tones {
   return tones;
 }
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { control: 18, card: 24, round: 999 } as const;
 export const TARGET = 44;
 export const DURATION = { in: 220, out: 160 } as const;

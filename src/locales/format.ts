@@ -72,7 +72,6 @@ const TIME_STYLES = {
   seconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   minutes: { hour: 'numeric', minute: '2-digit' },
   hour: { hour: 'numeric' },
-  weekday: { weekday: 'short' },
   day: { month: 'short', day: 'numeric' },
   dayAndTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
   date: { year: 'numeric', month: 'short', day: 'numeric' },

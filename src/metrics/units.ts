@@ -5,7 +5,7 @@ export interface UnitChoices {
   netUnit: 'bytes' | 'bits';
 }
 
-export type StateUnit = Extract<Unit, 'thermalState' | 'chargeState' | 'flag'>;
+type StateUnit = Extract<Unit, 'thermalState' | 'chargeState' | 'flag'>;
 export type NumberUnit = Exclude<Unit, StateUnit>;
 
 const BYTES = ['B', 'kB', 'MB', 'GB', 'TB', 'PB'] as const;

@@ -8,7 +8,7 @@ export type WidgetSize = (typeof WIDGET_SIZES)[number];
 export const WIDGET_NAMES = { small: 'SmallWidget', medium: 'MediumWidget', large: 'LargeWidget' } as const;
 
 /** The system picks the scheme when it draws, so a face carries both. */
-export type Ink = Record<ColorScheme, string>;
+type Ink = Record<ColorScheme, string>;
 export type Palette = Record<'card' | 'text' | 'quiet' | 'hairline', Ink>;
 
 const ink = (name: keyof Palette): Ink => ({ light: THEMES.light[name], dark: THEMES.dark[name] });

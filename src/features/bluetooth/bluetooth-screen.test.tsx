@@ -17,7 +17,7 @@ jest.mock('@/features/sources/bluetooth/access', () => ({ requestBluetoothAccess
 async function open(snapshot) {
   useLive.setState(useLive.getInitialState());
   usePreferences.setState(DEFAULTS);
-  sampler.setSources([{ id: 'bluetooth', parts: ['btBattery'], read: async () => snapshot }]);
+  sampler.setSources([{ parts: ['btBattery'], read: async () => snapshot }]);
   render(<BluetoothScreen />);
   await act(async () => {});
 }

@@ -6,7 +6,7 @@ export const CONNECTIONS = ['wifi', 'cellular', 'wired'] as const;
 export type Connection = (typeof CONNECTIONS)[number];
 export type Coverage = Plan['connection'];
 
-export interface Bytes {
+interface Bytes {
   down: number;
   up: number;
 }

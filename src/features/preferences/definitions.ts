@@ -51,7 +51,7 @@ const plan = v.object({
 const metricSettings = Object.fromEntries(KIND_IDS.map((kind) => [`metric.${kind}`, metricSetting(kind)]));
 
 /** Each entry is one stored record. Every schema has a fallback, which is also its default. */
-export const DEFINITIONS = {
+const DEFINITIONS = {
   ...(metricSettings as Record<`metric.${Kind}`, ReturnType<typeof metricSetting>>),
   statusBar: listOf(
     statusItem,

@@ -130,7 +130,7 @@ const TABLE = {
   fan: live('fan'),
 };
 
-export type ComponentName = keyof typeof TABLE;
+type ComponentName = keyof typeof TABLE;
 export type StatusComponent = (MetricRow | UsageRow) & { key: string; name: ComponentName };
 
 export const COMPONENTS: readonly StatusComponent[] = Object.entries(TABLE).map(([key, row]) => ({

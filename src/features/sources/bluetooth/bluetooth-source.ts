@@ -40,7 +40,6 @@ export function createBluetoothSource(): Source {
   }
 
   return guardedSource({
-    id: 'bluetooth',
     parts: ['btBattery'],
     async read(parts) {
       const devices = await listConnectedDevices();

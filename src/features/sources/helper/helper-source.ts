@@ -30,7 +30,6 @@ function ask(client: HelperClient, parts: readonly Part[]): Promise<HelperReply 
 export function createHelperSource({ client, parts, isExpected, onVersion }: HelperSourceOptions): Source {
   let failedAt = -Infinity;
   return {
-    id: 'helper',
     parts,
     async read(asked) {
       const isResting = !isExpected() && Math.abs(Date.now() - failedAt) < PROBE_INTERVAL_MS;

@@ -29,7 +29,6 @@ async function readCycles(): Promise<number | undefined> {
 
 export function createBatterySource(): Source {
   return guardedSource({
-    id: 'battery',
     parts: ['battery'],
     async read(parts) {
       const [power, cycles] = await Promise.all([getPowerStateAsync(), readCycles()]);

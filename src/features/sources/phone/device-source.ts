@@ -18,7 +18,6 @@ export interface Decoders {
 export function createDeviceSource(decoders: Decoders): Source {
   const parts = Object.keys(decoders.parts) as Part[];
   return guardedSource({
-    id: 'device',
     parts,
     async read(asked) {
       const due = parts.filter((part) => asked.includes(part));
