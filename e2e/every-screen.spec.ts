@@ -1,6 +1,7 @@
 import { expect, expectAccessible, test } from './support/fixtures';
 import { presetPro } from './support/pro';
 import { ROUTES } from './support/routes';
+import { presetStatusBar } from './support/status-bar';
 
 /** Words that are split over two lines or run off the page. */
 function brokenWords() {
@@ -17,6 +18,13 @@ function brokenWords() {
     }
   }
   return broken;
+}
+
+/** Controls that run off the page. The strip scrolls sideways. */
+function clippedControls() {
+  return [...document.querySelectorAll('[role=main] [tabindex="0"]:not([data-testid^=strip-])')]
+    .filter((control) => control.getBoundingClientRect().right > innerWidth)
+    .map((control) => control.ariaLabel ?? control.textContent);
 }
 
 // One walk as a free owner on a small phone with text at twice its size, and one with Pro on a desktop.
@@ -39,6 +47,7 @@ for (const [colorScheme, width, fontSize] of [
       machine.setFans([1200, 0]);
       machine.setGpu(10);
       if (colorScheme === 'dark') await presetPro(page);
+      await presetStatusBar(page, ['cpuAverage', 'ramCompressed', 'netDown']);
       const session = await page.context().newCDPSession(page);
       await session.send('Page.enable');
       await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
@@ -58,6 +67,7 @@ for (const [colorScheme, width, fontSize] of [
           await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
           await page.waitForTimeout(1200);
           expect.soft(await page.evaluate(brokenWords)).toEqual([]);
+          expect.soft(await page.evaluate(clippedControls)).toEqual([]);
           await expectAccessible(page);
         });
       }

@@ -35,6 +35,7 @@ test('units, scheme and the order of cards reach the dashboard', async ({ page, 
   await expect(page.getByTestId('card-processor')).toContainText('122 °F');
   await expect(page.getByTestId('value-network')).toHaveText('0 bit/s');
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+  await expect(page.getByRole('main')).toHaveCSS('color-scheme', 'dark');
   await expect(page.getByTestId(/^card-/).first()).toContainText('Memory');
   await expect(page.getByTestId('card-disk')).toHaveCount(0);
 });

@@ -58,3 +58,10 @@ test('after a lapse the editor is accessible in both schemes, and searchable', a
   await page.getByLabel('Search components').fill('wifi');
   await expect(page.locator('[data-testid^="library-"]')).toHaveCount(2);
 });
+
+test('a mini graph of something that the device lacks is a dash', async ({ page }) => {
+  await presetStatusBar(page, ['fan', 'ram'], ['graph']);
+  await page.goto('/');
+  await expect(page.getByTestId('strip-fan')).toHaveText('—');
+  await expect(page.getByTestId('strip-ram')).toHaveText('');
+});

@@ -35,6 +35,9 @@ test('a plan, its notice and the bars work by pointer and keyboard, and outlast 
   await page.getByTestId('plan-allowance').fill('1,500');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('alert')).toContainText('thousands or decimals');
+  await expect(page.getByTestId('plan-allowance')).toBeFocused();
+  await page.getByTestId('plan-save').click();
+  await expect(page.getByTestId('plan-allowance')).toBeFocused();
   await page.getByTestId('plan-allowance').fill('1,5 GB');
   await page.getByTestId('plan-figure').fill('1 000 MB');
   await page.getByTestId('plan-save').click();

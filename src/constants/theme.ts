@@ -25,7 +25,7 @@ const light = {
   cardShadow: '0 6px 20px #2836181a',
   floatShadow: '0 12px 28px #28361829',
 };
-type Theme = typeof light;
+export type Theme = typeof light;
 
 const dark: Theme = {
   scheme: 'dark',

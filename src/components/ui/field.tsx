@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { FONTS, RADII, SPACING, useColors } from '@/constants/theme';
@@ -6,6 +7,7 @@ import { FONTS, RADII, SPACING, useColors } from '@/constants/theme';
 import { scaledText, Txt } from './txt';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   /** A field with an icon, such as a search, shows its label as the placeholder. */
   icon?: LucideIcon;

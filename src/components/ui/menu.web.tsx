@@ -22,7 +22,6 @@ export function Menu<Value extends string | number>({ label, options, value, onC
         fontSize: TEXT_STYLES.label.fontSize * PAGE_TEXT_SCALE,
         color: colors.text,
         background: colors.recessed,
-        colorScheme: colors.scheme,
         cursor: 'pointer',
       }}
     >

@@ -3,14 +3,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Block } from '@/components/ui/block';
 import { Card } from '@/components/ui/card';
 import { ProBadge } from '@/components/ui/pro-badge';
 import { RoundButton } from '@/components/ui/round-button';
 import { LinkRow } from '@/components/ui/row';
-import { SPACING } from '@/constants/theme';
 import { formatTime } from '@/locales/format';
 
 import { dayBars, firstDay } from './bar-totals';
@@ -26,25 +24,25 @@ export function DaysCard({ summary }: { summary: UsageSummary }) {
   const month = monthOf(summary.day, shift);
   const { bars, totals } = dayBars(summary, month);
   const startOf = (index: number) => dayStart(month.first + index);
+  const pager = (
+    <>
+      <RoundButton
+        icon={ChevronLeft}
+        label={t('usage.earlierMonth')}
+        disabled={shift <= -MONTHS_KEPT || firstDay(summary) >= month.first}
+        onPress={() => setShift(shift - 1)}
+      />
+      <RoundButton
+        icon={ChevronRight}
+        label={t('usage.laterMonth')}
+        disabled={shift === 0}
+        onPress={() => setShift(shift + 1)}
+      />
+    </>
+  );
   return (
     <Card testID="usage-days">
-      <View style={styles.header}>
-        <View style={styles.title}>
-          <Block label={t('usage.byDay')} />
-        </View>
-        <RoundButton
-          icon={ChevronLeft}
-          label={t('usage.earlierMonth')}
-          disabled={shift <= -MONTHS_KEPT || firstDay(summary) >= month.first}
-          onPress={() => setShift(shift - 1)}
-        />
-        <RoundButton
-          icon={ChevronRight}
-          label={t('usage.laterMonth')}
-          disabled={shift === 0}
-          onPress={() => setShift(shift + 1)}
-        />
-      </View>
+      <Block label={t('usage.byDay')} aside={pager} />
       <BarsPanel
         key={month.first}
         label={t('usage.byDay')}
@@ -70,14 +68,8 @@ export function MonthCard({ summary }: { summary: UsageSummary }) {
         note={t('usage.byDayLocked')}
         onPress={() => router.push('/pro')}
         testID="usage-days-locked"
-      >
-        <ProBadge />
-      </LinkRow>
+        reading={<ProBadge />}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-});

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Block } from '@/components/ui/block';
 import { Button } from '@/components/ui/button';
@@ -17,6 +18,8 @@ import { usageCounter } from './usage-counter';
 import { useUsage } from './usage-store';
 import { coverageName, formatBytes } from './usage-text';
 
+const FIELDS = ['allowance', 'cycleDay', 'figure'] as const;
+
 export function PlanSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const saved = usePreference('plan');
@@ -26,6 +29,9 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
   const [draft, setDraft] = useState(() => draftOf(saved));
   const [errors, setErrors] = useState<DraftErrors>({});
   const [stage, setStage] = useState<'editing' | 'saving' | 'failed' | 'leaving'>('editing');
+  const allowance = useRef<TextInput>(null);
+  const cycleDay = useRef<TextInput>(null);
+  const figure = useRef<TextInput>(null);
 
   const succeeds = async (work: Promise<void>) => {
     setStage('saving');
@@ -40,6 +46,9 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
   const save = async () => {
     const read = readDraft(draft);
     setErrors(read.errors);
+    const wrong = FIELDS.find((name) => read.errors[name]);
+    // Focus also brings the message into view.
+    if (wrong) ({ allowance, cycleDay, figure })[wrong].current?.focus();
     if (!read.plan) return;
     if (
       read.figureBytes !== undefined &&
@@ -56,12 +65,13 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
     onClose();
   };
 
-  const field = (name: 'allowance' | 'cycleDay' | 'figure') => ({
+  const field = (name: (typeof FIELDS)[number]) => ({
     label: t(`usage.form.${name}`),
     value: draft[name],
     error: errors[name] && t(`usage.form.errors.${errors[name]}`),
     testID: `plan-${name}`,
-    onSubmitEditing: save,
+    // react-native-web does not know `submitBehavior`.
+    blurOnSubmit: false,
     onChangeText(text: string) {
       setDraft({ ...draft, [name]: text });
       setErrors({ ...errors, [name]: undefined });
@@ -83,8 +93,19 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
   const isChanged = JSON.stringify(draft) !== JSON.stringify(draftOf(saved));
   return (
     <Sheet title={t('usage.plan.title')} onClose={isChanged ? () => setStage('leaving') : onClose}>
-      <Field {...field('allowance')} placeholder={t('usage.form.allowanceHint')} />
-      <Field {...field('cycleDay')} inputMode="numeric" selectTextOnFocus />
+      <Field
+        {...field('allowance')}
+        ref={allowance}
+        onSubmitEditing={save}
+        placeholder={t('usage.form.allowanceHint')}
+      />
+      <Field
+        {...field('cycleDay')}
+        ref={cycleDay}
+        onSubmitEditing={save}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
       <Block label={t('usage.form.connection')}>
         <Chips
           label={t('usage.form.connection')}
@@ -93,7 +114,12 @@ export function PlanSheet({ onClose }: { onClose: () => void }) {
           onChange={(connection) => setDraft({ ...draft, connection })}
         />
       </Block>
-      <Field {...field('figure')} placeholder={t('usage.form.figureHint')} />
+      <Field
+        {...field('figure')}
+        ref={figure}
+        onSubmitEditing={save}
+        placeholder={t('usage.form.figureHint')}
+      />
       <Note>{t('usage.form.figureNote')}</Note>
       {saved && figureBytes !== undefined && (
         <Button

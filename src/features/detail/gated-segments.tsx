@@ -32,9 +32,8 @@ export function GatedSegments<Value extends string>({ label, name, values, label
           label={t('detail.locked', { name: labelOf(choice.withheld) })}
           note={t('detail.lockedNote')}
           onPress={() => router.push('/pro')}
-        >
-          <ProBadge />
-        </LinkRow>
+          reading={<ProBadge />}
+        />
       )}
     </>
   );

@@ -6,7 +6,6 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,6 +16,7 @@ import { OwnerGate } from '@/features/database/owner-gate';
 
 import { withFocus } from './focus-layout';
 import { launch } from './lifecycle';
+import { paintWindow } from './paint-window';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -29,7 +29,7 @@ export function AppRoot() {
   const isReady = isLaunched && (hasFonts || fontError !== null);
 
   useEffect(() => void launch().then(() => setLaunched(true)), []);
-  useEffect(() => void setBackgroundColorAsync(theme.page), [theme]);
+  useEffect(() => paintWindow(theme), [theme]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

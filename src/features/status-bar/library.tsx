@@ -20,7 +20,7 @@ import { KINDS } from '@/metrics/kinds';
 import { componentOf, COMPONENTS, PER_SOURCE, type StatusComponent } from './components';
 import { visibleItems } from './items';
 import { matches } from './library-search';
-import { labelOf, lackOf, lackText } from './status-view';
+import { labelOf, lackText, lastingLackOf } from './status-view';
 import { useToggle } from './use-editor';
 import { storeOf, useStatus, useTextOf } from './use-status';
 
@@ -84,12 +84,6 @@ interface RowProps {
   isOn: boolean;
   needsPro: boolean;
   onToggle: (key: string, isOn: boolean) => void;
-}
-
-/** A dash is enough for a reading that is only late, and a note that came and went would shake the list. */
-function lastingLackOf(component: StatusComponent) {
-  const lack = lackOf(component);
-  return lack === 'waiting' || lack === 'noValue' ? undefined : lack;
 }
 
 const LibraryRow = memo(function LibraryRow({ component, isOn, needsPro, onToggle }: RowProps) {

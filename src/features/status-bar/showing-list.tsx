@@ -23,7 +23,7 @@ import { DISPLAYS } from '@/features/preferences/definitions';
 import { usePreference } from '@/features/preferences/preferences';
 import { useKindLook } from '@/features/preferences/use-appearance';
 import { useLiveValue } from '@/features/sampling/live-store';
-import { useTextRoom } from '@/hooks/use-text-scale';
+import { useIsCramped, useTextRoom } from '@/hooks/use-text-scale';
 
 import { hasGraph } from './components';
 import { chosenItems, visibleItems, withDefaults, withDisplay, withOrder, type ChosenItem } from './items';
@@ -87,6 +87,7 @@ const ItemRow = memo(function ItemRow({ component, display, isHidden }: RowProps
   const { tones } = useKindLook(kind);
   const label = useStatus(component, labelOf);
   const hasRoomForIcon = useTextRoom() >= 380;
+  const isCramped = useIsCramped();
   const offered = DISPLAYS.filter((value) => value !== 'graph' || hasGraph(component));
   const options = offered.map((value) => ({
     value,
@@ -95,9 +96,13 @@ const ItemRow = memo(function ItemRow({ component, display, isHidden }: RowProps
     testID: `display-${key}-${value}`,
   }));
   return (
-    <View style={styles.row}>
+    <View style={isCramped ? styles.stack : styles.row}>
       {hasRoomForIcon && <Icon size={20} color={tones.fill} />}
-      <Txt numberOfLines={2} tone={isHidden ? 'quiet' : 'text'} style={styles.label}>
+      <Txt
+        numberOfLines={2}
+        tone={isHidden ? 'quiet' : 'text'}
+        style={isCramped ? styles.ownLine : styles.label}
+      >
         {label}
       </Txt>
       {isHidden ? (
@@ -118,4 +123,6 @@ const ItemRow = memo(function ItemRow({ component, display, isHidden }: RowProps
 const styles = StyleSheet.create({
   row: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },
+  stack: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  ownLine: { alignSelf: 'stretch' },
 });

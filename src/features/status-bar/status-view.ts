@@ -57,6 +57,12 @@ export function lackOf(component: StatusComponent): Lack | undefined {
   return typeof figure === 'string' ? figure : undefined;
 }
 
+/** Leaves out a reading that is only late, for layouts that would shake if they followed it. */
+export function lastingLackOf(component: StatusComponent): Lack | undefined {
+  const lack = lackOf(component);
+  return lack === 'waiting' || lack === 'noValue' ? undefined : lack;
+}
+
 const isAbsence = (lack: Lack): lack is Absence => (ABSENCES as readonly Lack[]).includes(lack);
 
 export function lackText(lack: Lack): string {

@@ -12,8 +12,8 @@ import { useLiveProp } from '@/hooks/use-live-prop';
 import { KINDS } from '@/metrics/kinds';
 
 import { hasGraph, type StatusComponent } from './components';
-import { labelOf } from './status-view';
-import { storeOf, useTextOf } from './use-status';
+import { labelOf, lastingLackOf } from './status-view';
+import { storeOf, useStatus, useTextOf } from './use-status';
 
 /** Room for each unit's longest text, so that neighbours stay put as digits change. */
 const TEXT_WIDTHS: Record<StatusComponent['unit'], number> = {
@@ -51,7 +51,8 @@ export const StripItem = memo(function StripItem({ component, display, textScale
   const textOf = useTextOf(component);
   const label = useLiveProp('aria-label', store, (state) => `${labelOf(component)}, ${textOf(state)}`);
   const minWidth = (TEXT_WIDTHS[unit] + (isInBits ? BITS_EXTRA : 0)) * Math.min(textScale, MOST_TEXT_SCALE);
-  const isGraph = display === 'graph' && hasGraph(component);
+  const lack = useStatus(component, lastingLackOf);
+  const isGraph = display === 'graph' && !lack && hasGraph(component);
   const isBare = display === 'value';
   return (
     <Pressable

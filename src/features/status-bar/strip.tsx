@@ -44,7 +44,7 @@ export function Strip() {
 }
 
 const styles = StyleSheet.create({
-  strip: { borderRadius: RADII.card, overflow: 'hidden' },
-  items: { flexGrow: 1, justifyContent: 'space-around', paddingHorizontal: SPACING.sm },
+  strip: { borderRadius: RADII.card, overflow: 'hidden', paddingHorizontal: SPACING.sm },
+  items: { flexGrow: 1, justifyContent: 'space-around' },
   empty: { minHeight: TARGET, alignItems: 'center', justifyContent: 'center' },
 });

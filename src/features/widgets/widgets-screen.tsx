@@ -24,15 +24,11 @@ function Exhibit({ face }: { face: Face }) {
         size: t(`widgets.sizes.${size}`),
         contents: t(`widgets.contents.${size}`),
       })}
+      aside={!allows(`widget:${size}`) && <ProBadge />}
     >
       <View style={[styles.wallpaper, { backgroundColor: colors.chosen }]}>
         <WidgetPreview face={face} />
       </View>
-      {!allows(`widget:${size}`) && (
-        <View style={styles.badge}>
-          <ProBadge />
-        </View>
-      )}
       <WidgetOptions size={size} />
     </Block>
   );
@@ -60,5 +56,4 @@ export function WidgetsScreen() {
 const styles = StyleSheet.create({
   exhibits: { gap: SPACING.xxl },
   wallpaper: { alignItems: 'center', padding: SPACING.md, borderRadius: RADII.card + SPACING.md },
-  badge: { position: 'absolute', top: -SPACING.xs - 2, right: 0 },
 });

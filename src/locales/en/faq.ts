@@ -3,7 +3,7 @@ const section = (heading: string, body: string) => ({ heading, body });
 
 export const faq = {
   title: 'FAQ',
-  search: 'Search questions and answers',
+  search: 'Search the FAQ',
   none: {
     title: 'No answer matches',
     body: 'Try fewer or different words.',
