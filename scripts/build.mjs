@@ -1,3 +1,3 @@
 import { setUp } from './lib/set-up.mjs';
 
-await setUp({ alreadyInstalled: process.argv.includes('--installed') });
+await setUp({ isPrepare: process.argv.includes('--prepare') });
