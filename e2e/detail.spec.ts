@@ -4,7 +4,7 @@ import { presetPro } from './support/pro';
 
 const GIB = 1024 ** 3;
 
-test('acceptance 2: refresh rate', async ({ page, machine }) => {
+test('acceptance 2: Refresh rate', async ({ page, machine }) => {
   machine.runCpu(40);
   await presetPreferences(page, { 'metric.cpu': { refreshSeconds: 5 } });
   await page.goto('/metric/processor');

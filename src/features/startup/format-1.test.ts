@@ -6,6 +6,7 @@ import { readLedger } from '@/features/data-usage/ledger-storage';
 import { openDatabase } from '@/features/database/open-database';
 import { useStorageTrouble } from '@/features/database/storage-trouble';
 import { files } from '@/features/database/testing/fake-expo-sqlite';
+import { readEntitlement } from '@/features/entitlement/entitlement';
 import { HistoryStore } from '@/features/history/history-store';
 import { getPreferences, loadPreferences } from '@/features/preferences/preferences';
 import { DAY, HOUR } from '@/metrics/time';
@@ -40,4 +41,9 @@ test('opens preferences that the first release wrote', async () => {
   const stored = records.map(([key, text]) => [key.replace('preferences/', ''), JSON.parse(text).value]);
   expect(getPreferences()).toMatchObject(Object.fromEntries(stored));
   expect(getPreferences()['metric.cpu'].color).toBe('#123456');
+});
+
+test('opens an Entitlement that the first release cached', async () => {
+  await AsyncStorage.multiSet(Object.entries(JSON.parse(fixture('entitlement.json').toString())));
+  expect(await readEntitlement()).toMatchObject({ isPro: true, productType: 'yearly' });
 });
